@@ -1,0 +1,6 @@
+export function roundToDecimals(value: number, decimalCount: number): number {
+  const factor = 10 ** decimalCount
+
+  // Adding 0 converts -0 to 0.
+  return Math.round(value * factor) / factor + 0
+}

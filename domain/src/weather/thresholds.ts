@@ -1,0 +1,12 @@
+/** The lower limit of Beaufort force 6. */
+export const STRONG_WIND_MPS = 10.8
+
+/** The level of an INCOIS high-wave watch. */
+export const ROUGH_WAVE_HEIGHT_M = 2
+
+/** The level of an INCOIS high-wave alert. */
+export const HIGH_WAVE_HEIGHT_M = 3
+
+export function isStrongWind(windSpeedMps: number | null): boolean {
+  return windSpeedMps !== null && windSpeedMps >= STRONG_WIND_MPS
+}
