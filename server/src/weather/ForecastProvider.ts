@@ -1,0 +1,16 @@
+import type { Position } from '@chakara/domain/geo/position'
+import type { HourlyForecast } from '@chakara/domain/weather/forecast'
+
+export type ProviderForecast = {
+  /** The name to credit on screen. */
+  source: string
+  hourly: HourlyForecast[]
+  /** The provider's `Expires` header as an epoch time, or `null` when it is absent. */
+  expiresAt: number | null
+  /** True when the marine request failed, which leaves all marine values `null`. */
+  isPartial: boolean
+}
+
+export interface ForecastProvider {
+  fetchForecast(position: Position): Promise<ProviderForecast>
+}
