@@ -1,5 +1,8 @@
 import type { Position } from '../geo/position'
 
+/** The number of whole IST days that a forecast covers, starting with the day of `fetchedAt`. */
+export const FORECAST_DAY_COUNT = 7
+
 /** Ordered from least to most severe. */
 export const WEATHER_SYMBOLS = [
   'clear',
