@@ -65,3 +65,15 @@ export type Advisory = AdvisoryInput & {
 }
 
 export const advisoryIdsSchema = z.array(uuidSchema).min(1).max(MAX_ADVISORY_BATCH_SIZE)
+
+/** The body of `POST /advisories/withdraw`. */
+export const withdrawalSchema = z.object({ ids: advisoryIdsSchema })
+
+/** The body of `POST /advisories/publish`. `withdrawIds` are withdrawn in the same transaction. */
+export const publicationSchema = withdrawalSchema
+  .extend({ withdrawIds: z.array(uuidSchema).max(MAX_ADVISORY_BATCH_SIZE).default([]) })
+  .refine(({ ids, withdrawIds }) => !withdrawIds.some(id => ids.includes(id)), {
+    path: ['withdrawIds'],
+    error: 'must not contain an id that is also in ids'
+  })
+export type Publication = z.infer<typeof publicationSchema>
