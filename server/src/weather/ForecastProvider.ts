@@ -14,3 +14,14 @@ export type ProviderForecast = {
 export interface ForecastProvider {
   fetchForecast(position: Position): Promise<ProviderForecast>
 }
+
+/** `message` is logged, so it must not contain a position, a request URL or text of the provider's response. */
+export class ForecastProviderError extends Error {
+  override name = 'ForecastProviderError'
+  readonly retryAfterSeconds?: number
+
+  constructor(message: string, retryAfterSeconds?: number) {
+    super(message)
+    this.retryAfterSeconds = retryAfterSeconds
+  }
+}
