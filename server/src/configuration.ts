@@ -24,6 +24,31 @@ const providerUrlSchema = z
   .url({ protocol: /^https?$/, abort: true, error: 'must be the full URL of an Open-Meteo endpoint' })
   .refine(url => isLoopbackUrl(url) || url.startsWith('https:'), 'must use https when the host is not loopback')
 
+const proxyAddressSchema = z.union([
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6()
+])
+
+function isProxyAddressList(text: string): boolean {
+  // Express rejects a subnet with the prefix length 0.
+  return text
+    .split(/\s*,\s*/)
+    .every(address => proxyAddressSchema.safeParse(address).success && !address.endsWith('/0'))
+}
+
+// Express interprets a number as a hop count and a string as a list of addresses.
+const trustProxySchema = z
+  .string()
+  .trim()
+  .transform(text => (/^\d+$/.test(text) ? Number(text) : text))
+  .refine(
+    value => typeof value === 'number' || isProxyAddressList(value),
+    'must be a hop count or a comma-separated list of proxy addresses and subnets'
+  )
+
 const adminConfigurationSchema = z.object({ DATABASE_URL: databaseUrlSchema })
 
 const serverConfigurationSchema = adminConfigurationSchema
@@ -36,17 +61,13 @@ const serverConfigurationSchema = adminConfigurationSchema
     WEATHER_API_KEY: z.string().optional(),
     PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
-    TRUST_PROXY: z.string().optional()
+    TRUST_PROXY: trustProxySchema.optional()
   })
   .refine(({ HOST, TRUST_PROXY }) => isLoopbackHost(HOST) || TRUST_PROXY !== undefined, {
     path: ['TRUST_PROXY'],
     error: 'is required when HOST is not loopback'
   })
-  .transform(({ TRUST_PROXY = 'loopback', ...configuration }) => ({
-    ...configuration,
-    // Express interprets a number as a hop count and a string as a list of addresses.
-    TRUST_PROXY: /^\d+$/.test(TRUST_PROXY) ? Number(TRUST_PROXY) : TRUST_PROXY
-  }))
+  .transform(({ TRUST_PROXY = 'loopback', ...configuration }) => ({ ...configuration, TRUST_PROXY }))
 
 export type ServerConfiguration = z.infer<typeof serverConfigurationSchema>
 
@@ -55,7 +76,9 @@ function parseEnvironment<Configuration>(
   environment: NodeJS.ProcessEnv
 ): Configuration {
   const nonEmptyVariables = Object.fromEntries(Object.entries(environment).filter(([, value]) => value !== ''))
-  const result = schema.safeParse(nonEmptyVariables)
+  const result = schema.safeParse(nonEmptyVariables, {
+    error: issue => (issue.input === undefined ? 'is required' : undefined)
+  })
   if (!result.success) throw new OperatorError(`Invalid configuration. ${describeValidationError(result.error)}`)
 
   return result.data

@@ -20,6 +20,8 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
     connectionString: databaseUrl,
     connectionTimeoutMillis: 5 * SECOND_MS,
     statement_timeout: 30 * SECOND_MS,
+    // The client enforces this timeout, so it also ends a query whose server no longer responds.
+    query_timeout: 35 * SECOND_MS,
     idle_in_transaction_session_timeout: 30 * SECOND_MS,
     keepAlive: true,
     types
