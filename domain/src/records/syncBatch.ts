@@ -11,7 +11,7 @@ export const MAX_PULL_BYTES = 128 * 1024
 export function takeBatch<Item>(items: Iterable<Item>, maxBytes: number): Item[] {
   const encoder = new TextEncoder()
   const batch: Item[] = []
-  let byteCount = 0
+  let byteCount = '['.length
   for (const item of items) {
     byteCount += encoder.encode(`${JSON.stringify(item)},`).length
     if (batch.length === MAX_BATCH_RECORD_COUNT || (byteCount > maxBytes && batch.length > 0)) break

@@ -8,14 +8,14 @@ describe('takeBatch', () => {
   })
 
   it('stops before the item that exceeds maxBytes', () => {
-    expect(takeBatch(['aa', 'bb', 'cc'], 10)).toEqual(['aa', 'bb'])
+    expect(takeBatch(['aa', 'bb', 'cc'], 11)).toEqual(['aa', 'bb'])
   })
 
   it('counts UTF-8 bytes instead of characters', () => {
-    expect(takeBatch(['ചാ', 'കര'], 10)).toEqual(['ചാ'])
+    expect(takeBatch(['ചാ', 'കര'], 11)).toEqual(['ചാ'])
   })
 
   it('takes a first item that exceeds maxBytes by itself', () => {
-    expect(takeBatch(['aaaaaaaaaaaa', 'b'], 10)).toEqual(['aaaaaaaaaaaa'])
+    expect(takeBatch(['aaaaaaaaaaaa', 'b'], 11)).toEqual(['aaaaaaaaaaaa'])
   })
 })

@@ -4,8 +4,7 @@ import { buildCatch, buildId, buildTrip, buildVessel } from '../../../../domain/
 import { setUpTestDatabase, startTestServer } from '../../__tests__/support/testServer'
 import { reserveChangeNumbers } from '../syncQueries'
 import { runUserTransaction } from '../userTransaction'
-
-const TABLE_NAMES = ['vessels', 'trips', 'catches', 'sync_counters', 'sync_checkpoints']
+import { RECORD_TABLE_NAMES } from './support/backup'
 
 const database = setUpTestDatabase()
 const id = buildId(1)
@@ -70,10 +69,13 @@ it.each([
 })
 
 describe('row-level security', () => {
-  it.each(TABLE_NAMES)('returns rows of an unfiltered query of %s to user A and none to user B', async tableName => {
-    expect((await queryAsUser(userA.userId, `SELECT * FROM ${tableName}`)).rowCount).toBeGreaterThan(0)
-    expect((await queryAsUser(userB.userId, `SELECT * FROM ${tableName}`)).rows).toEqual([])
-  })
+  it.each(RECORD_TABLE_NAMES)(
+    'returns rows of an unfiltered query of %s to user A and none to user B',
+    async tableName => {
+      expect((await queryAsUser(userA.userId, `SELECT * FROM ${tableName}`)).rowCount).toBeGreaterThan(0)
+      expect((await queryAsUser(userB.userId, `SELECT * FROM ${tableName}`)).rows).toEqual([])
+    }
+  )
 
   it('changes no row in an unfiltered update by user B', async () => {
     expect((await queryAsUser(userB.userId, 'UPDATE vessels SET content = NULL')).rowCount).toBe(0)
@@ -107,7 +109,7 @@ describe('after an account deletion', () => {
     await database.pool.query('DELETE FROM users WHERE id = $1', [userA.userId])
   })
 
-  it.each(TABLE_NAMES)('%s has no row of the user', async tableName => {
+  it.each(RECORD_TABLE_NAMES)('%s has no row of the user', async tableName => {
     expect((await database.pool.query(`SELECT * FROM ${tableName}`)).rows).toEqual([])
   })
 
