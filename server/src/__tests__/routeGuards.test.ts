@@ -1,0 +1,112 @@
+import { describe, expect, it } from 'vitest'
+
+import { createApp } from '../createApp'
+import { setUpTestDatabase, startTestServer, TEST_TOKEN_SECRET } from './support/testServer'
+
+const database = setUpTestDatabase()
+
+/** Returns "METHOD /path" for each route of `router` and of its nested routers. */
+function listRoutes(router) {
+  return router.stack.flatMap(({ route, handle }) => {
+    if (route) return Object.keys(route.methods).map(method => `${method.toUpperCase()} ${route.path}`)
+
+    return handle.stack ? listRoutes(handle) : []
+  })
+}
+
+// This app receives no request, so it needs no working dependencies.
+const allRoutes = listRoutes(createApp({ pool: {}, tokenSecret: TEST_TOKEN_SECRET }).router)
+
+// A new route is tested as an editor route until it is added to one of these two lists.
+const publicRoutes = ['GET /health', 'POST /auth/request-code', 'POST /auth/verify']
+const fisherRoutes = [
+  'POST /auth/refresh',
+  'POST /auth/sign-out',
+  'GET /profile',
+  'PUT /profile',
+  'GET /weather',
+  'GET /tide-stations',
+  'GET /tides',
+  'POST /sync',
+  ...['vessels', 'trips', 'catches'].flatMap(name => [
+    `GET /${name}`,
+    `GET /${name}/:id`,
+    `PUT /${name}/:id`,
+    `DELETE /${name}/:id`
+  ]),
+  'PUT /device-token',
+  'GET /alerts',
+  'GET /tickets',
+  'POST /tickets',
+  'POST /diagnostics'
+]
+
+const authenticatedRoutes = allRoutes.filter(route => !publicRoutes.includes(route))
+// This includes GET /advisories, which is an editor route when it has no `region` parameter.
+const editorRoutes = authenticatedRoutes.filter(route => !fisherRoutes.includes(route))
+const bodilessRoutes = ['POST /auth/refresh', 'POST /auth/sign-out']
+const routesWithBody = allRoutes.filter(route => /^(POST|PUT) /.test(route) && !bodilessRoutes.includes(route))
+
+function buildRequest(api, route) {
+  const [method, path] = route.split(' ')
+
+  return api[method.toLowerCase()](path.replace(':id', '00000000-0000-4000-8000-000000000001'))
+}
+
+async function createApiClient(role) {
+  return (await (await startTestServer(database)).signInTestUser({ role })).api
+}
+
+describe('route list', () => {
+  it('contains every public route and fisher route', () => {
+    expect(allRoutes).toEqual(expect.arrayContaining([...publicRoutes, ...fisherRoutes]))
+  })
+})
+
+describe('request without a token', () => {
+  it.each(authenticatedRoutes)('gets 401 from %s', async route => {
+    const { api } = await startTestServer(database)
+
+    const response = await buildRequest(api, route).expect(401)
+
+    expect(response.body.error.code).toBe('unauthenticated')
+  })
+})
+
+describe('request of a fisher', () => {
+  it.each(editorRoutes)('gets 403 from %s', async route => {
+    const response = await buildRequest(await createApiClient('fisher'), route).expect(403)
+
+    expect(response.body.error).toEqual({ code: 'forbidden', message: 'Not allowed' })
+  })
+
+  it('gets 404 for an unknown route', async () => {
+    const response = await buildRequest(await createApiClient('fisher'), 'GET /export').expect(404)
+
+    expect(response.body.error.code).toBe('not_found')
+  })
+})
+
+describe.each(routesWithBody)('body of %s', route => {
+  it.each([
+    ['above 512 KiB', JSON.stringify({ text: 'a'.repeat(512 * 1024) }), 413, 'body_too_large'],
+    ['malformed JSON', '{"text":', 400, 'invalid_request'],
+    ['absent', undefined, 400, 'invalid_request']
+  ])('is rejected when it is %s', async (_description, body, expectedStatus, expectedCode) => {
+    const response = await buildRequest(await createApiClient('editor'), route)
+      .type('json')
+      .send(body)
+
+    expect([response.status, response.body.error.code]).toEqual([expectedStatus, expectedCode])
+  })
+})
+
+describe('default body limit', () => {
+  it('is 16 KiB', async () => {
+    const { api } = await startTestServer(database)
+
+    const response = await api.post('/auth/request-code').send({ email: 'a'.repeat(16 * 1024) })
+
+    expect(response.body.error.message).toBe('Request body exceeds 16384 bytes')
+  })
+})
