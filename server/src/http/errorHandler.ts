@@ -18,8 +18,7 @@ function toHttpError(error: MiddlewareError): HttpError {
   if (error instanceof ZodError) return new HttpError(400, 'invalid_request', describeValidationError(error))
   if (error.status === 413) return new HttpError(413, 'body_too_large', `Request body exceeds ${error.limit} bytes`)
   if (error.status && error.status < 500) return new HttpError(error.status, 'invalid_request', error.message)
-  if (CONFLICT_ERROR_CODES.has(error.code))
-    return new HttpError(409, 'conflict', 'Concurrent change; retry the request')
+  if (CONFLICT_ERROR_CODES.has(error.code)) return new HttpError(409, 'conflict', 'Concurrent write conflict; retry')
   if (isDatabaseConnectionError(error)) return new HttpError(503, 'database_unavailable', 'PostgreSQL is unavailable')
 
   return new HttpError(500, 'internal_error', 'Internal server error')
@@ -28,7 +27,7 @@ function toHttpError(error: MiddlewareError): HttpError {
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: MiddlewareError, _request, response, _next) => {
     const { status, code, message, retryAfterSeconds } = toHttpError(error)
-    if (status >= 500) logger.error({ err: error }, 'Request failed')
+    if (status >= 500 || code === 'conflict') logger.error({ err: error }, 'Request failed')
     if (retryAfterSeconds !== undefined) response.set('Retry-After', String(retryAfterSeconds))
 
     response.status(status).json({ error: { code, message } })
