@@ -2,14 +2,15 @@ import { z } from 'zod'
 
 import { isInsideChartArea } from '../geo/bounds'
 import { positionSchema } from '../geo/position'
-import { UNIT_SYSTEMS, type UnitSystem } from '../numbers/units'
-import { getDefaultLandingCentre, type LandingCentre } from '../regions/landingCentres'
-import { type RegionId, regionIdSchema } from '../regions/regions'
-import { createTextSchema, timestampSchema } from '../validation/primitives'
+import { UNIT_SYSTEMS } from '../numbers/units'
+import { getDefaultLandingCentre } from '../regions/landingCentres'
+import { regionIdSchema } from '../regions/regions'
+import { createTextSchema, timestampSchema, uuidSchema } from '../validation/primitives'
 
 export const MAX_NAME_LENGTH = 40
 
-export type Role = 'fisher' | 'editor'
+const roleSchema = z.enum(['fisher', 'editor'])
+export type Role = z.infer<typeof roleSchema>
 
 export const landingCentreSchema = positionSchema
   .extend({ name: createTextSchema(1, MAX_NAME_LENGTH) })
@@ -35,18 +36,14 @@ export const profileInputSchema = profileDetailsSchema
   .transform(input => ({ ...input, landingCentre: input.landingCentre ?? getDefaultLandingCentre(input.homeRegion) }))
 export type ProfileInput = z.infer<typeof profileInputSchema>
 
-export type Profile = {
-  id: string
-  userId: string
-  displayName: string
-  homeRegion: RegionId
-  landingCentre: LandingCentre
-  units: UnitSystem
-  recordKeeping: boolean
-  disclaimerAcceptedAt: string
-  role: Role
-  createdAt: string
-}
+export const profileSchema = profileDetailsSchema.extend({
+  id: uuidSchema,
+  userId: uuidSchema,
+  disclaimerAcceptedAt: timestampSchema,
+  role: roleSchema,
+  createdAt: timestampSchema
+})
+export type Profile = z.infer<typeof profileSchema>
 
 /** The response of `POST /auth/verify`. `profile` is `null` until the user completes the profile setup. */
 export type SignInResult = { accessToken: string; userId: string; profile: Profile | null }
