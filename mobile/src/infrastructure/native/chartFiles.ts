@@ -1,0 +1,28 @@
+import { Asset } from 'expo-asset'
+import { Directory, File, Paths } from 'expo-file-system'
+
+import { GLYPHS_ASSET, TILES_ASSET } from '../chart/chartAssets'
+import { CHART_FONT, type ChartUrls } from '../chart/chartStyle'
+
+/** In a release build `downloadAsync` copies the asset out of the app package and uses no network. */
+async function extractAsset(moduleId: number): Promise<string> {
+  const { localUri, name } = await Asset.fromModule(moduleId).downloadAsync()
+  if (!localUri) throw new Error(`Asset "${name}" has no localUri`)
+
+  return localUri
+}
+
+/** MapLibre Native reads tiles and glyphs from files: `pmtiles://asset://` crashes on Android. */
+export async function extractChartFiles(): Promise<ChartUrls> {
+  const [tilesUri, glyphsUri] = await Promise.all([extractAsset(TILES_ASSET), extractAsset(GLYPHS_ASSET)])
+
+  const fontDirectory = new Directory(Paths.cache, 'glyphs', CHART_FONT)
+  fontDirectory.create({ intermediates: true, idempotent: true })
+  const glyphFile = new File(fontDirectory, '0-255.pbf')
+  if (!glyphFile.exists) new File(glyphsUri).copySync(glyphFile)
+
+  return {
+    tilesUrl: `pmtiles://${tilesUri}`,
+    glyphsUrl: glyphFile.uri.replace(`${CHART_FONT}/0-255`, '{fontstack}/{range}')
+  }
+}
