@@ -1,0 +1,62 @@
+import { toEpochMs, toIsoString } from '@chakara/domain/time/ist'
+import { useAppServices } from '@hooks/useAppServices'
+import { useTimeFormat } from '@hooks/useTimeFormat'
+import Calendar from 'lucide-react-native/icons/calendar'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { Platform } from 'react-native'
+
+import { Button } from '../Buttons/Button'
+import { Touchable } from '../Buttons/Touchable'
+import { AppText } from '../Elements/AppText'
+import { Icon } from '../Elements/Icon'
+import { ModalSheet } from '../Sheets/ModalSheet'
+import { Field, type FieldProps } from './Field'
+import { useInputStyles } from './useInputStyles'
+
+type DateTimeFieldProps = FieldProps & {
+  label: string
+  /** An ISO 8601 time, displayed and edited in IST. */
+  value: string
+  onChange: (value: string) => void
+  /** Draws the error border for an error that an enclosing `Field` shows. */
+  isInvalid?: boolean
+}
+
+export function DateTimeField({ value, onChange, isInvalid, ...fieldProps }: DateTimeFieldProps): ReactNode {
+  const { label, error } = fieldProps
+  const inputStyles = useInputStyles()
+  const { t } = useTranslation()
+  const { DateTimePicker } = useAppServices()
+  const { formatDateTime } = useTimeFormat()
+  const [isOpen, setIsOpen] = useState(false)
+  const closePicker = (): void => setIsOpen(false)
+  const picker = (
+    <DateTimePicker value={toEpochMs(value)} onChange={time => onChange(toIsoString(time))} onClose={closePicker} />
+  )
+  // Android's picker is a dialog of its own.
+  const isDialog = Platform.OS === 'android'
+
+  return (
+    <Field {...fieldProps}>
+      <Touchable
+        aria-label={`${label}: ${formatDateTime(value)}`}
+        onPress={() => setIsOpen(true)}
+        style={[inputStyles.box, (isInvalid || error !== undefined) && inputStyles.invalid]}
+      >
+        <AppText style={inputStyles.value}>{formatDateTime(value)}</AppText>
+        <Icon icon={Calendar} size={20} />
+      </Touchable>
+      {isOpen && isDialog && picker}
+      {isOpen && !isDialog && (
+        <ModalSheet
+          title={label}
+          onClose={closePicker}
+          action={<Button label={t('common.done')} onPress={closePicker} />}
+        >
+          {picker}
+        </ModalSheet>
+      )}
+    </Field>
+  )
+}

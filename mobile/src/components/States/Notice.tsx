@@ -1,0 +1,41 @@
+import { type Tone, TONES } from '@constants/colors'
+import { CORNER_RADIUS, SPACING } from '@constants/layout'
+import { useAppearance } from '@hooks/useAppearance'
+import type { LucideIcon } from 'lucide-react-native'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { Button } from '../Buttons/Button'
+import { AppText } from '../Elements/AppText'
+import { Icon } from '../Elements/Icon'
+
+export type NoticeProps = {
+  tone: Tone
+  icon: LucideIcon
+  message: string
+  action?: { label: string; onPress: () => void }
+  /** Removes the rounded corners, for a notice that spans the screen. */
+  isFullWidth?: boolean
+}
+
+export function Notice({ tone, icon, message, action, isFullWidth }: NoticeProps): ReactNode {
+  const { colors } = useAppearance()
+  const { foreground, background } = TONES[tone]
+
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[background] }, !isFullWidth && styles.rounded]}>
+      <Icon icon={icon} color={foreground} />
+      <AppText variant="small" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.message}>
+        {message}
+      </AppText>
+      {action && <Button variant="link" label={action.label} onPress={action.onPress} style={styles.action} />}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  action: { maxWidth: '35%' },
+  message: { flex: 1, paddingVertical: 10 },
+  notice: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  rounded: { borderRadius: CORNER_RADIUS, paddingHorizontal: SPACING.md }
+})
