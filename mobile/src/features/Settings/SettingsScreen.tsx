@@ -1,0 +1,9 @@
+import { TabScreen } from '@components/Layout/TabScreen'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+export function SettingsScreen(): ReactNode {
+  const { t } = useTranslation()
+
+  return <TabScreen title={t('common.tabs.settings')}>{null}</TabScreen>
+}
