@@ -1,0 +1,32 @@
+import './preview.css'
+
+import { App } from '@chakara/mobile/src/App'
+import { createAppServices } from '@stores/appServices'
+import { registerRootComponent } from 'expo'
+
+import { BrowserChartRenderer } from './BrowserChartRenderer'
+import { requestBrowserConfirmation } from './browserConfirmation'
+import { BrowserDateTimePicker } from './BrowserDateTimePicker'
+import { browserLocationService } from './browserLocationService'
+import { BrowserRefreshControl } from './BrowserRefreshControl'
+import { openBrowserStorage } from './browserStorage'
+
+function watchBrowserConnectivity(listener: (isOnline: boolean) => void): void {
+  listener(navigator.onLine)
+  window.addEventListener('online', () => listener(true))
+  window.addEventListener('offline', () => listener(false))
+}
+
+const services = createAppServices({
+  // The end-to-end tests serve the exported preview and the API from one origin.
+  apiUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? '/api',
+  openStorage: openBrowserStorage,
+  locationService: browserLocationService,
+  watchConnectivity: watchBrowserConnectivity,
+  requestConfirmation: requestBrowserConfirmation,
+  ChartRenderer: BrowserChartRenderer,
+  DateTimePicker: BrowserDateTimePicker,
+  RefreshControl: BrowserRefreshControl
+})
+
+registerRootComponent(() => <App services={services} />)

@@ -1,0 +1,40 @@
+body {
+  background: #c9cfdb;
+}
+#root {
+  margin: 0 auto;
+  max-width: 480px;
+}
+/* Text fields draw their own focus border. */
+input,
+textarea {
+  outline: none;
+}
+dialog {
+  border: none;
+  border-radius: 12px;
+  font-family: sans-serif;
+  max-width: 260px;
+  padding: 8px 24px 12px;
+}
+dialog::backdrop {
+  background: rgb(0 0 0 / 50%);
+}
+dialog form {
+  text-align: right;
+}
+dialog button {
+  background: none;
+  border: none;
+  color: #1560a8;
+  font-size: 16px;
+  font-weight: bold;
+  padding: 12px;
+}
+.refresh-control {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-height: 0;
+  user-select: none;
+}
