@@ -1,1 +1,4 @@
-export const records = {}
+export const records = {
+  fishCount_one: '{{count}} fish',
+  fishCount_other: '{{count}} fish'
+}
