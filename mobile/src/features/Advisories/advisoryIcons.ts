@@ -1,0 +1,17 @@
+import type { AdvisoryType } from '@chakara/domain/advisories/advisory'
+import type { LucideIcon } from 'lucide-react-native'
+import FishOff from 'lucide-react-native/icons/fish-off'
+import FishSymbol from 'lucide-react-native/icons/fish-symbol'
+import OctagonAlert from 'lucide-react-native/icons/octagon-alert'
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
+import WavesArrowUp from 'lucide-react-native/icons/waves-arrow-up'
+import WavesHorizontal from 'lucide-react-native/icons/waves-horizontal'
+
+export const ADVISORY_ICONS: Record<AdvisoryType, LucideIcon> = {
+  pfz: FishSymbol,
+  bloom: TriangleAlert,
+  current: WavesHorizontal,
+  tide_note: WavesArrowUp,
+  warning: OctagonAlert,
+  no_pfz: FishOff
+}

@@ -1,0 +1,6 @@
+import type { Advisory } from '@chakara/domain/advisories/advisory'
+import type { Href } from 'expo-router'
+
+export function buildAdvisoryHref({ id, region }: Pick<Advisory, 'id' | 'region'>): Href {
+  return { pathname: '/advisories/[id]', params: { id, region } }
+}
