@@ -40,9 +40,7 @@ function buildZoneDraft(line: Geometry, depthPoints: DepthPoint[], lastDate: str
  */
 function mergeReloadedZone(stored: Advisory, draft: Advisory): Advisory {
   const isValidToEditable =
-    stored.status !== 'published' &&
-    stored.validFrom < draft.validTo &&
-    getIstDate(stored.validFrom) === getIstDate(draft.validFrom)
+    stored.status !== 'published' && getIstDate(stored.validFrom) === getIstDate(draft.validFrom)
 
   return {
     ...stored,

@@ -7,6 +7,7 @@ import type { Pool } from 'pg'
 import type { Queryable } from '../database/pool'
 import { runTransaction } from '../database/transaction'
 
+// Columns that are equal in all zones of a day are adjacent, which makes the gzip body smaller.
 const SELECT_ADVISORIES = `
   SELECT id, type, region, status, valid_from AS "validFrom", valid_to AS "validTo", body,
          source_agency AS "sourceAgency", current_speed_kn AS "currentSpeedKn", current_dir_deg AS "currentDirDeg",

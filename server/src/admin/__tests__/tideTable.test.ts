@@ -32,6 +32,10 @@ describe('readTideTable', () => {
     expect((await readRows(KOCHI_ROW.replace('0.3', '3.0E-01'))).events).toMatchObject([{ heightM: 0.3 }])
   })
 
+  it('treats Kochi and KOCHI as one station', async () => {
+    expect((await readRows(KOCHI_ROW, KOCHI_ROW.toUpperCase())).stations).toMatchObject([{ name: 'Kochi' }])
+  })
+
   it('keeps one of two identical rows', async () => {
     expect((await readRows(KOCHI_ROW, KOCHI_ROW)).events).toHaveLength(1)
   })

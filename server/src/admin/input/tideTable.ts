@@ -57,11 +57,15 @@ function removeDuplicates<Item>(rows: CsvRow<Item>[], getKey: (item: Item) => st
 export async function readTideTable(filePath: string, source: string): Promise<TideTable> {
   const rows = await readCsvTable(filePath, tideRowSchema)
   const dateOrder = detectDateOrder(rows)
+  const stationNamesById = new Map<string, string>()
   const stationRows: CsvRow<StationDetails>[] = []
   const eventRows: CsvRow<TideEvent>[] = []
   for (const { values, location } of rows) {
-    const { station: name, region, lat, lon, time, kind, height_m: heightM } = values
-    const id = toSlug(name)
+    const { station, region, lat, lon, time, kind, height_m: heightM } = values
+    const id = toSlug(station)
+    // Names that differ only in letter case or punctuation denote one station, which keeps its first spelling.
+    const name = stationNamesById.get(id) ?? station
+    stationNamesById.set(id, name)
     stationRows.push({ location, values: { id, name, lat, lon, region } })
     eventRows.push({
       location,
