@@ -12,17 +12,25 @@ type ScreenProps = {
   background?: ColorToken
   /** Set when the tab bar, or the screen's own content, keeps clear of the home indicator. */
   isBottomInsetHandled?: boolean
+  /** Set when the content extends under the status bar and keeps its own controls clear of it. */
+  isTopInsetHandled?: boolean
 }
 
 /** The root of every screen: safe areas, background and status bar style. */
-export function Screen({ children, background = 'surface', isBottomInsetHandled }: ScreenProps): ReactNode {
+export function Screen({
+  children,
+  background = 'surface',
+  isBottomInsetHandled,
+  isTopInsetHandled
+}: ScreenProps): ReactNode {
   const { colors, isNight } = useAppearance()
   const insets = useSafeAreaInsets()
   const isFocused = useIsFocused()
   const paddingBottom = isBottomInsetHandled ? 0 : insets.bottom
+  const paddingTop = isTopInsetHandled ? 0 : insets.top
 
   return (
-    <View style={{ backgroundColor: colors[background], flex: 1, paddingBottom, paddingTop: insets.top }}>
+    <View style={{ backgroundColor: colors[background], flex: 1, paddingBottom, paddingTop }}>
       {isFocused && <StatusBar style={isNight || background === 'brand' ? 'light' : 'dark'} />}
       {children}
     </View>
