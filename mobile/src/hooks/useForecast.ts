@@ -6,6 +6,7 @@ import { createForecastQuery, findStoredForecast } from '@infrastructure/cache/f
 import { notifyManager, useQuery } from '@tanstack/react-query'
 import { useSyncExternalStore } from 'react'
 
+import { useLocationAccess } from './useLocationAccess'
 import { type RequestState, useRequestState } from './useRequestState'
 import { useSession } from './useSession'
 
@@ -22,7 +23,10 @@ export type ForecastResult = {
 export function useForecast(position: Position): ForecastResult {
   const session = useSession()
   const query = createForecastQuery(session, position)
-  const requestState = useRequestState([useQuery(query)])
+  // The default position depends on the location permission, so no request is sent before that is known.
+  const isAccessKnown = useLocationAccess().access !== 'unknown'
+  const { error, isFetching } = useQuery({ ...query, enabled: isAccessKnown })
+  const requestState = useRequestState([{ error, isFetching: isFetching || !isAccessKnown }])
   const forecast = useSyncExternalStore(
     listener => session.queryClient.getQueryCache().subscribe(notifyManager.batchCalls(listener)),
     () => findStoredForecast(session, position)

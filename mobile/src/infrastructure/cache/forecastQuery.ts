@@ -6,6 +6,7 @@ import { z } from 'zod'
 
 import { createStoredValue, type StoredValue } from '../storage/storedValue'
 import { createStoredQuery, readStoredResponse, type ResponseCache, type StoredQuery } from './responseCache'
+import { evictResponses, listStoredKeys } from './responseEviction'
 
 /** One forecast occupies about 50 kB. */
 export const MAX_STORED_FORECAST_COUNT = 60
@@ -35,13 +36,8 @@ function addToCellIndex(cache: ResponseCache, newCell: StoredCell): void {
   cellIndex.write(retainedCells)
 
   const retainedKeys = new Set(retainedCells.map(getCellKey))
-  const evictedKeys = cache.cacheStorage
-    .getAllKeys()
-    .filter(key => key.startsWith(KEY_PREFIX) && !retainedKeys.has(key))
-  for (const key of evictedKeys) {
-    cache.cacheStorage.remove(key)
-    cache.queryClient.removeQueries({ queryKey: [key], type: 'inactive' })
-  }
+  const evictedKeys = listStoredKeys(cache, KEY_PREFIX).filter(key => !retainedKeys.has(key))
+  evictResponses(cache, evictedKeys)
 }
 
 export function createForecastQuery(cache: ResponseCache, position: Position): StoredQuery<Forecast> {

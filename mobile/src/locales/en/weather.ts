@@ -1,1 +1,7 @@
-export const weather = {}
+export const weather = {
+  strongWind: 'Strong wind',
+  location: {
+    position: 'Your position',
+    regionCentre: 'Sea off {{region}}'
+  }
+}
