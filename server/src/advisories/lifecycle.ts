@@ -61,6 +61,16 @@ export async function editAdvisory(context: EditorContext, id: string, input: Ad
   return edited
 }
 
+/** Edits the advisory when `id` exists, so that a retry after a lost response creates no second draft. */
+export async function createAdvisory(context: EditorContext, id: string, input: AdvisoryInput): Promise<Advisory> {
+  if ((await findAdvisoriesById(context.database, [id])).has(id)) return editAdvisory(context, id, input)
+
+  const draft = buildDraft(id, input, context.currentTime)
+  await upsertAdvisories(context.database, [draft])
+
+  return draft
+}
+
 export async function withdrawAdvisories({ database, currentTime }: EditorContext, ids: string[]): Promise<void> {
   await assertAdvisoriesExist(database, ids)
   await markWithdrawn(database, ids, currentTime)

@@ -9,7 +9,7 @@ import type { Pool } from 'pg'
 import { findRegionVersion, listPublishedAdvisories } from './queries'
 
 /** The serialised response of `GET /advisories?region=`. */
-export type RegionList = { body: Buffer; gzipBody: Buffer; etag: string }
+type RegionList = { gzipBody: Buffer; etag: string }
 
 /** `expiresAt` is the last time at which every advisory in the list is within its retention period. */
 type CacheEntry = RegionList & { version: string | null; builtAt: number; expiresAt: number }
@@ -25,7 +25,6 @@ export function createRegionListCache(pool: Pool): RegionListCache {
     const body = Buffer.from(JSON.stringify({ advisories }))
 
     return {
-      body,
       gzipBody: gzipSync(body, { level: constants.Z_BEST_COMPRESSION }),
       // A hash of the content is equal on all instances, and a change to a draft does not alter it.
       etag: `W/"${createHash('sha256').update(body).digest('base64url')}"`,

@@ -8,28 +8,22 @@ import {
 } from '@chakara/domain/advisories/advisory'
 import { regionIdSchema } from '@chakara/domain/regions/regions'
 import { uuidSchema } from '@chakara/domain/validation/primitives'
-import { type Request, type Response, Router } from 'express'
+import { type Response, Router } from 'express'
 import { z } from 'zod'
 
 import type { AppDependencies } from '../AppDependencies'
 import { assertEditor, getSession, requireEditor } from '../auth/authentication'
+import { sendGzipJson } from '../http/gzipJson'
 import { parseJsonBody } from '../http/jsonBody'
-import { buildDraft, editAdvisory, type EditorContext, publishAdvisories, withdrawAdvisories } from './lifecycle'
-import { listEditorAdvisories, runAdvisoryTransaction, upsertAdvisories } from './queries'
-import { createRegionListCache, type RegionList } from './regionListCache'
+import { createAdvisory, editAdvisory, type EditorContext, publishAdvisories, withdrawAdvisories } from './lifecycle'
+import { listEditorAdvisories, runAdvisoryTransaction } from './queries'
+import { createRegionListCache } from './regionListCache'
 
 // Fits the largest geometry and the largest batch of ids that the schemas accept.
 const BODY_LIMIT_BYTES = 512 * 1024
 
 const listQuerySchema = z.object({ region: regionIdSchema.optional(), status: z.enum(ADVISORY_STATUSES).optional() })
-const pathSchema = z.object({ id: uuidSchema })
-
-/** Express answers 304 when `If-None-Match` matches, and the compression middleware skips an encoded body. */
-function sendRegionList(request: Request, response: Response, { body, gzipBody, etag }: RegionList): void {
-  response.type('json').vary('Accept-Encoding').set('ETag', etag)
-  if (request.acceptsEncodings('gzip')) response.set('Content-Encoding', 'gzip').send(gzipBody)
-  else response.send(body)
-}
+const idSchema = z.object({ id: uuidSchema })
 
 export function createAdvisoryRouter({ pool, createPushSender, getCurrentTime }: AppDependencies): Router {
   const regionListCache = createRegionListCache(pool)
@@ -50,7 +44,8 @@ export function createAdvisoryRouter({ pool, createPushSender, getCurrentTime }:
   router.get('/advisories', async (request, response) => {
     const { region, status } = listQuerySchema.parse(request.query)
     if (region && !status) {
-      sendRegionList(request, response, await regionListCache.getList(region, getCurrentTime()))
+      const { etag, gzipBody } = await regionListCache.getList(region, getCurrentTime())
+      sendGzipJson(request, response.set('ETag', etag), gzipBody)
     } else {
       assertEditor(response)
       const advisories = await listEditorAdvisories(pool, { region, status: status ?? 'published' }, getCurrentTime())
@@ -59,13 +54,13 @@ export function createAdvisoryRouter({ pool, createPushSender, getCurrentTime }:
   })
 
   router.post('/advisories', requireEditor, parseBody, async (request, response) => {
-    const draft = buildDraft(randomUUID(), advisoryInputSchema.parse(request.body), getCurrentTime())
-    await upsertAdvisories(pool, [draft])
-    response.status(201).json(draft)
+    const input = advisoryInputSchema.parse(request.body)
+    const { id = randomUUID() } = idSchema.partial().parse(request.body)
+    response.status(201).json(await runEditorAction(response, context => createAdvisory(context, id, input)))
   })
 
   router.put('/advisories/:id', requireEditor, parseBody, async (request, response) => {
-    const { id } = pathSchema.parse(request.params)
+    const { id } = idSchema.parse(request.params)
     const input = advisoryInputSchema.parse(request.body)
     response.json(await runEditorAction(response, context => editAdvisory(context, id, input)))
   })

@@ -29,6 +29,15 @@ describe('POST /advisories', () => {
     expect(await server.listAsEditor({ status: 'draft' })).toEqual([draft])
   })
 
+  it('creates one draft when a request with an id is repeated', async () => {
+    const server = await startAdvisoryServer(database)
+    await server.createDraft({ id: UNKNOWN_ID })
+
+    await server.createDraft({ id: UNKNOWN_ID })
+
+    expect(await server.listAsEditor({ status: 'draft' })).toMatchObject([{ id: UNKNOWN_ID }])
+  })
+
   it('stores a warning without geometry', async () => {
     const server = await startAdvisoryServer(database)
 
