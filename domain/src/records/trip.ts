@@ -36,13 +36,20 @@ export const tripFieldsSchema = z.object({
   revenueInr: amountSchema
 })
 
+type TripFields = z.output<typeof tripFieldsSchema>
+
+export function isPlannedPeriodValid(trip: Pick<TripFields, 'plannedStart' | 'plannedEnd'>): boolean {
+  return trip.plannedEnd > trip.plannedStart
+}
+
+export function isActualPeriodValid(trip: Pick<TripFields, 'actualStart' | 'actualEnd'>): boolean {
+  return trip.actualStart === null || trip.actualEnd === null || trip.actualEnd >= trip.actualStart
+}
+
 /** Calculates `distanceKm` from `waypoints`, and discards a value in the input. */
 export const tripInputSchema = tripFieldsSchema
-  .refine(trip => trip.plannedEnd > trip.plannedStart, { path: ['plannedEnd'], error: 'must be after plannedStart' })
-  .refine(({ actualStart, actualEnd }) => actualStart === null || actualEnd === null || actualEnd >= actualStart, {
-    path: ['actualEnd'],
-    error: 'must not be before actualStart'
-  })
+  .refine(isPlannedPeriodValid, { path: ['plannedEnd'], error: 'must be after plannedStart' })
+  .refine(isActualPeriodValid, { path: ['actualEnd'], error: 'must not be before actualStart' })
   .transform(trip => ({ ...trip, distanceKm: calculateRouteDistanceKm(trip.waypoints) }))
 export type TripInput = z.input<typeof tripInputSchema>
 export type Trip = z.output<typeof tripInputSchema> & RecordMetadata

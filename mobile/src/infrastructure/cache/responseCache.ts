@@ -27,7 +27,8 @@ export function createQueryClient(): QueryClient {
 type StoredQueryOptions<Body> = {
   /** The query key and the storage key. */
   key: string
-  url: string
+  /** A function is called for each request, for a URL that depends on the date. */
+  url: string | (() => string)
   /** Checks the outer structure of the body, both from the network and from storage. */
   bodySchema: z.ZodType
   /** Returns the epoch time before which `response` is not requested again. */
@@ -48,7 +49,7 @@ export function createStoredQuery<Body>(cache: ResponseCache, options: StoredQue
 
   async function fetchResponse(): Promise<StoredResponse<Body>> {
     const previous = cache.queryClient.getQueryData<StoredResponse<Body>>([key])
-    const { status, data, headers } = await cache.api.get<Body>(url, {
+    const { status, data, headers } = await cache.api.get<Body>(typeof url === 'string' ? url : url(), {
       headers: { 'If-None-Match': previous?.etag },
       validateStatus: responseStatus => responseStatus === 200 || responseStatus === 304
     })
