@@ -18,6 +18,8 @@ export type TimeFormat = {
   formatTimeRange: (start: Timestamp, end: Timestamp) => string
   /** "Today", "Tomorrow", "Yesterday", "Wed 7 Oct", or "7 Oct 2025" in another year. */
   formatRelativeDate: (timestamp: Timestamp, currentTime: number) => string
+  /** "23:59" today, "Fri 23:30" in the next six days, and otherwise "7 Oct, 04:00". */
+  formatCompactTime: (timestamp: Timestamp, currentTime: number) => string
   /** "4 min ago" */
   formatAge: (timestamp: Timestamp, currentTime: number) => string
   /** "6 h 28 min" */
@@ -49,6 +51,14 @@ export function createTimeFormat(t: TFunction): TimeFormat {
       const isCurrentYear = year === toIstCalendar(currentTime).year()
 
       return isCurrentYear ? format.formatDate(timestamp) : `${format.formatDayAndMonth(timestamp)} ${year}`
+    },
+
+    formatCompactTime(timestamp, currentTime) {
+      const dayOffset = countIstDaysBetween(currentTime, timestamp)
+      if (dayOffset === 0) return formatIstTime(timestamp)
+      if (dayOffset < 0 || dayOffset >= weekdays.length) return format.formatDateTime(timestamp)
+
+      return `${format.formatWeekday(timestamp)} ${formatIstTime(timestamp)}`
     },
 
     formatAge(timestamp, currentTime) {
