@@ -89,7 +89,7 @@ describe('assessSafety', () => {
   it('reports the end and the peak of wind that continues past 24 hours', () => {
     const status = assessConditions({ hours: { 24: { windSpeedMps: 11 }, 25: { windSpeedMps: 20 } } })
 
-    expect(status).toMatchObject({ startTime: addHours(24), endTime: addHours(26), worstHour: { windSpeedMps: 20 } })
+    expect(status).toMatchObject({ startTime: addHours(24), endTime: addHours(26), maxWindSpeedMps: 20 })
   })
 
   it.each(['forecastAgeHours', 'advisoryAgeHours'])('returns tooOld when %s is 25', ageName => {
