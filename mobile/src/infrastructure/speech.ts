@@ -21,6 +21,8 @@ export async function speakText(text: string, language: string): Promise<boolean
     Speech.speak(text, {
       language: voice.language,
       voice: voice.identifier,
+      // In the app's own audio session, the iPhone's silent switch would mute the boundary alarm.
+      useApplicationAudioSession: false,
       onDone: () => resolve(true),
       onStopped: () => resolve(true),
       // Android also lists voices whose data is not installed, and those fail here.

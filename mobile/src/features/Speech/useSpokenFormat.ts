@@ -1,6 +1,7 @@
 import { roundToDecimals } from '@chakara/domain/numbers/rounding'
-import { convertDistance, convertSpeed } from '@chakara/domain/numbers/units'
+import { convertDistance, convertSpeed, type UnitSystem } from '@chakara/domain/numbers/units'
 import { useProfile } from '@hooks/useProfile'
+import type { TFunction } from 'i18next'
 import { useTranslation } from 'react-i18next'
 
 const PRINCIPAL_POINTS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const
@@ -17,10 +18,7 @@ export type SpokenFormat = {
   formatDirection: (bearingDeg: number) => string
 }
 
-export function useSpokenFormat(): SpokenFormat {
-  const { t } = useTranslation()
-  const { units } = useProfile()
-
+export function createSpokenFormat(t: TFunction, units: UnitSystem): SpokenFormat {
   function formatCompassPoint(directionDeg: number): string {
     return t(`speech.compass.${PRINCIPAL_POINTS[Math.round(directionDeg / 45)] ?? 'N'}`)
   }
@@ -35,4 +33,8 @@ export function useSpokenFormat(): SpokenFormat {
     formatDirection: bearingDeg =>
       t('speech.direction', { compassPoint: formatCompassPoint(bearingDeg), degrees: Math.round(bearingDeg) % 360 })
   }
+}
+
+export function useSpokenFormat(): SpokenFormat {
+  return createSpokenFormat(useTranslation().t, useProfile().units)
 }
