@@ -34,15 +34,15 @@ export async function selectOption(label, optionLabel) {
     fireEvent.press(within(screen.UNSAFE_getAllByType(Modal).at(-1)).getByRole('button', { name: optionLabel }))
   } else {
     const { props } = screen.UNSAFE_getAllByType(Picker).findLast(picker => picker.props.accessibilityLabel === label)
-    act(() => props.onValueChange(props.children.find(item => item.props.label === optionLabel).props.value))
+    act(() => void props.onValueChange(props.children.find(item => item.props.label === optionLabel).props.value))
   }
   await flushUpdates()
 }
 
 export async function pickDateTime(label, isoTime) {
   await pressControl(new RegExp(`^${label}: `))
-  act(() => screen.getByTestId('date-time-picker').props.onChange(Date.parse(isoTime)))
-  act(() => screen.getByTestId('date-time-picker').props.onClose())
+  act(() => void screen.getByTestId('date-time-picker').props.onChange(Date.parse(isoTime)))
+  act(() => void screen.getByTestId('date-time-picker').props.onClose())
   await flushUpdates()
 }
 
