@@ -70,3 +70,10 @@ export function buildTideCurve(events: readonly TideEvent[], startTime: number, 
 
   return segments
 }
+
+/** `points` must not be empty. */
+export function findHeightRange(points: readonly { heightM: number }[]): { minHeightM: number; maxHeightM: number } {
+  const heightsM = points.map(point => point.heightM)
+
+  return { minHeightM: Math.min(...heightsM), maxHeightM: Math.max(...heightsM) }
+}

@@ -1,5 +1,5 @@
 import { DAY_MS } from '../time/durations'
-import { addDays, countIstDaysBetween, getIstDate, getIstDayStart, toEpochMs } from '../time/ist'
+import { addDays, countIstDaysBetween, getIstDayStart, toEpochMs } from '../time/ist'
 import type { TideEvent } from './tide'
 import { areEventsContinuous, buildTideCurve, type TidePoint } from './tideCurve'
 
@@ -22,13 +22,12 @@ export function buildTideDay(events: readonly TideEvent[], date: string): TideDa
   }
 }
 
-/** Returns the IST dates from today to the last event, at most to day 45. It is empty when the table has ended. */
-export function listTideDates(events: readonly TideEvent[], currentTime: number): string[] {
+/** Returns the IST dates from `today` to the last event, at most to day 45. It is empty when the table has ended. */
+export function listTideDates(events: readonly TideEvent[], today: string): string[] {
   const lastEvent = events.at(-1)
   if (!lastEvent) return []
 
-  const lastDayOffset = Math.min(countIstDaysBetween(currentTime, lastEvent.time), OFFLINE_TIDE_DAY_COUNT)
-  const today = getIstDate(currentTime)
+  const lastDayOffset = Math.min(countIstDaysBetween(getIstDayStart(today), lastEvent.time), OFFLINE_TIDE_DAY_COUNT)
 
   return Array.from({ length: Math.max(0, lastDayOffset + 1) }, (_, dayOffset) => addDays(today, dayOffset))
 }

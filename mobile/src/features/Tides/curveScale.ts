@@ -1,3 +1,5 @@
+import { findHeightRange } from '@chakara/domain/tides/tideCurve'
+
 /** Converts times and tide heights to drawing coordinates. */
 export type CurveScale = { getX: (time: number) => number; getY: (heightM: number) => number }
 
@@ -9,9 +11,7 @@ const MIN_HEIGHT_RANGE_M = 0.3
 /** Centres the heights of `points` between `top` and `bottom`. */
 export function createCurveScale(points: readonly { heightM: number }[], frame: CurveFrame): CurveScale {
   const { startTime, endTime, width, top, bottom } = frame
-  const heightsM = points.map(point => point.heightM)
-  const minHeightM = Math.min(...heightsM)
-  const maxHeightM = Math.max(...heightsM)
+  const { minHeightM, maxHeightM } = findHeightRange(points)
   const pixelsPerMetre = (bottom - top) / Math.max(maxHeightM - minHeightM, MIN_HEIGHT_RANGE_M)
 
   return {

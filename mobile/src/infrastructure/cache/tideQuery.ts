@@ -52,7 +52,7 @@ export function createTideStationQuery(cache: ResponseCache): StoredQuery<{ stat
 export function createTideQuery(cache: ResponseCache, stationId: string): StoredQuery<{ events: TideEvent[] }> {
   return createStoredQuery<{ events: TideEvent[] }>(cache, {
     key: `${KEY_PREFIX}${stationId}`,
-    url: buildEventsUrl(stationId),
+    url: () => buildEventsUrl(stationId),
     bodySchema: eventsSchema,
     getExpiryTime,
     onStored: () => evictOldestStations(cache)

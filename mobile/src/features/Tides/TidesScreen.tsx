@@ -1,0 +1,79 @@
+import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
+import { Screen } from '@components/Layout/Screen'
+import { ScreenHeader } from '@components/Layout/ScreenHeader'
+import { EmptyState } from '@components/States/EmptyState'
+import { LocationPrompt } from '@components/States/LocationPrompt'
+import { RetryButton } from '@components/States/RetryButton'
+import { SkeletonBlock, SkeletonList } from '@components/States/Skeleton'
+import { StaleDataBar } from '@components/States/StaleDataBar'
+import { useCurrentTime } from '@hooks/useCurrentTime'
+import { useLastUpdatedText } from '@hooks/useLastUpdatedText'
+import { useRefreshControl } from '@hooks/useRefreshControl'
+import { useViewedRegion } from '@hooks/useViewedRegion'
+import { type ReactNode, useState } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+
+import { StationPicker } from './StationPicker'
+import { TideNote } from './TideNote'
+import { TideTable } from './TideTable'
+import { UNAVAILABLE_ICONS } from './unavailableIcons'
+import { useTideNotes } from './useTideNotes'
+import { useTides } from './useTides'
+
+export function TidesScreen(): ReactNode {
+  const { t } = useTranslation()
+  const currentTime = useCurrentTime()
+  const { regionId } = useViewedRegion()
+  const [selectedStationId, setSelectedStationId] = useState<string>()
+  const tides = useTides(currentTime, selectedStationId)
+  const { status, station, events, receivedAt, requestState } = tides
+  const { notes, refreshNotes } = useTideNotes(station?.region ?? regionId, currentTime)
+  const refresh = (): Promise<unknown> => Promise.all([tides.refresh(), refreshNotes()])
+  const refreshControl = useRefreshControl(refresh)
+  const lastUpdatedText = useLastUpdatedText(receivedAt)
+  // In these states, StaleDataBar shows the age.
+  const isStale = requestState === 'offline' || requestState === 'failed'
+
+  const header = (
+    <>
+      <LocationPrompt message={t('tides.locationDenied', { region: t(`regions.${regionId}`) })} isFullWidth />
+      {receivedAt !== null && <StaleDataBar requestState={requestState} updatedAt={receivedAt} />}
+      {notes.map(note => (
+        <TideNote key={note.id} note={note} />
+      ))}
+      <StationPicker tides={tides} onSelect={setSelectedStationId} />
+    </>
+  )
+
+  return (
+    <Screen>
+      <ScreenHeader title={t('tides.title')} subtitle={isStale ? undefined : lastUpdatedText} />
+      {status === 'ready' && station ? (
+        <ScrollView refreshControl={refreshControl}>
+          {header}
+          <TideTable station={station} events={events} currentTime={currentTime} />
+        </ScrollView>
+      ) : (
+        header
+      )}
+      {status === 'loading' && (
+        <SkeletonList rowCount={4}>
+          <SkeletonBlock height={54} />
+          <SkeletonBlock height={44} width="55%" />
+          <SkeletonBlock height={176} />
+        </SkeletonList>
+      )}
+      {status !== 'ready' && status !== 'loading' && (
+        <EmptyState
+          icon={UNAVAILABLE_ICONS[status]}
+          title={t(`tides.unavailable.${status}.title`)}
+          message={t(`tides.unavailable.${status}.message`)}
+        >
+          <RetryButton onRetry={refresh} />
+        </EmptyState>
+      )}
+      <DisclaimerFooter />
+    </Screen>
+  )
+}

@@ -1,0 +1,41 @@
+import type { WeatherConditions } from '@chakara/domain/weather/forecast'
+import { AppText } from '@components/Elements/AppText'
+import { SPACING } from '@constants/layout'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { ConditionBadges } from './ConditionBadges'
+import { useWeatherFormat } from './useWeatherFormat'
+import { WindValue } from './WindValue'
+
+const NO_BREAK_SPACE = '\u00A0'
+
+/** The wind and its badges, then `children`, then the other values. Every line wraps. */
+export function ConditionSummary({
+  conditions,
+  children
+}: {
+  conditions: WeatherConditions
+  children?: ReactNode
+}): ReactNode {
+  const values = useWeatherFormat().listSecondaryValues(conditions)
+
+  return (
+    <View style={styles.summary}>
+      <View style={styles.headline}>
+        <WindValue conditions={conditions} hasUnit style={styles.wind} />
+        <ConditionBadges conditions={conditions} />
+      </View>
+      {children}
+      <AppText variant="caption" color="textMuted">
+        {values.map(value => value.replaceAll(' ', NO_BREAK_SPACE)).join(`${NO_BREAK_SPACE}· `)}
+      </AppText>
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
+  summary: { flexBasis: 170, flexGrow: 1, gap: SPACING.xs },
+  wind: { flexGrow: 1, flexWrap: 'wrap', maxWidth: '100%' }
+})

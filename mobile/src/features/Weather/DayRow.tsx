@@ -1,0 +1,71 @@
+import type { Position } from '@chakara/domain/geo/position'
+import { DAY_MS } from '@chakara/domain/time/durations'
+import { getIstDate, getIstDayStart } from '@chakara/domain/time/ist'
+import type { ForecastDay } from '@chakara/domain/weather/forecastDays'
+import { Touchable } from '@components/Buttons/Touchable'
+import { AppText } from '@components/Elements/AppText'
+import { Badge } from '@components/Elements/Badge'
+import { SPACING } from '@constants/layout'
+import { createStyleHook } from '@hooks/useAppearance'
+import { useTimeFormat } from '@hooks/useTimeFormat'
+import ClockAlert from 'lucide-react-native/icons/clock-alert'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { View } from 'react-native'
+
+import { ConditionSummary } from './ConditionSummary'
+import { useWeatherFormat } from './useWeatherFormat'
+import { WeatherSymbolIcon } from './WeatherSymbolIcon'
+import { WindGauge } from './WindGauge'
+
+type DayRowProps = {
+  day: ForecastDay
+  position: Position
+  currentTime: number
+  scaleMaxMps: number
+  isExpanded: boolean
+  onPress: () => void
+}
+
+export function DayRow({ day, position, currentTime, scaleMaxMps, isExpanded, onPress }: DayRowProps): ReactNode {
+  const styles = useStyles()
+  const { t } = useTranslation()
+  const { formatWeekday, formatDayAndMonth } = useTimeFormat()
+  const { describeConditions } = useWeatherFormat()
+  const noonTime = getIstDayStart(day.date) + DAY_MS / 2
+  const isToday = day.date === getIstDate(currentTime)
+  const dayName = isToday ? t('time.today') : formatWeekday(noonTime)
+  const captions = [formatDayAndMonth(noonTime), ...(isToday ? [t('weather.day.fromNow')] : [])]
+  const missingHoursText = day.missingHourCount > 0 && t('weather.day.missingHours', { count: day.missingHourCount })
+  const label = [dayName, ...captions, missingHoursText, describeConditions(day)].filter(Boolean).join(', ')
+
+  return (
+    <Touchable aria-label={label} aria-expanded={isExpanded} onPress={onPress} style={styles.row}>
+      <View style={styles.date}>
+        <AppText isBold>{dayName}</AppText>
+        <AppText variant="caption" color="textMuted">
+          {captions.join('\n')}
+        </AppText>
+      </View>
+      <WeatherSymbolIcon symbol={day.symbol} time={noonTime} position={position} size={32} />
+      <ConditionSummary conditions={day}>
+        <WindGauge conditions={day} scaleMaxMps={scaleMaxMps} />
+        {missingHoursText && <Badge tone="caution" icon={ClockAlert} label={missingHoursText} />}
+      </ConditionSummary>
+    </Touchable>
+  )
+}
+
+const useStyles = createStyleHook(colors => ({
+  date: { minWidth: 54 },
+  row: {
+    alignItems: 'center',
+    borderBottomWidth: 1,
+    borderColor: colors.border,
+    columnGap: 10,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md
+  }
+}))

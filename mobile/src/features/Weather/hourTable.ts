@@ -1,0 +1,22 @@
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, useWindowDimensions } from 'react-native'
+
+const MIN_TABLE_WIDTH = 360
+
+/** The columns fit only with short English headings. Otherwise each hour takes two lines and names its values. */
+export function useIsTableLayout(): boolean {
+  const { i18n } = useTranslation()
+  const { width, fontScale } = useWindowDimensions()
+
+  return i18n.language === 'en' && width / fontScale >= MIN_TABLE_WIDTH
+}
+
+/** Each weight is the column's width in dp at `MIN_TABLE_WIDTH`. */
+export const columnStyles = StyleSheet.create({
+  time: { flex: 76 },
+  wind: { flex: 96 },
+  gusts: { flex: 38 },
+  waves: { flex: 41 },
+  rain: { flex: 27 },
+  pressure: { alignItems: 'flex-end', flex: 50 }
+})
