@@ -1,0 +1,35 @@
+const fs = require('node:fs/promises')
+const path = require('node:path')
+
+const { AndroidConfig, withAndroidManifest, withDangerousMod } = require('expo/config-plugins')
+
+const RESOURCE_NAME = 'data_extraction_rules'
+const STORAGE_DOMAINS = ['root', 'file', 'database', 'sharedpref', 'external']
+
+const EXCLUSIONS = STORAGE_DOMAINS.map(domain => `<exclude domain="${domain}" path="." />`).join('')
+const RULES_XML = `<?xml version="1.0" encoding="utf-8"?>
+<data-extraction-rules>
+  <cloud-backup>${EXCLUSIONS}</cloud-backup>
+  <device-transfer>${EXCLUSIONS}</device-transfer>
+</data-extraction-rules>
+`
+
+async function writeRules(config) {
+  const directory = path.join(config.modRequest.platformProjectRoot, 'app/src/main/res/xml')
+  await fs.mkdir(directory, { recursive: true })
+  await fs.writeFile(path.join(directory, `${RESOURCE_NAME}.xml`), RULES_XML)
+
+  return config
+}
+
+function referenceRules(config) {
+  const application = AndroidConfig.Manifest.getMainApplicationOrThrow(config.modResults)
+  application.$['android:dataExtractionRules'] = `@xml/${RESOURCE_NAME}`
+
+  return config
+}
+
+/** From Android 12, `allowBackup: false` stops the cloud backup but not the transfer to a new phone. */
+module.exports = function withoutDataExtraction(config) {
+  return withAndroidManifest(withDangerousMod(config, ['android', writeRules]), referenceRules)
+}
