@@ -9,7 +9,7 @@ const IST_ZONE_NAME = 'Asia/Kolkata'
 /** Android has no combined picker, so this opens the date dialog and then the time dialog. */
 function AndroidDateTimeDialogs({ value, onChange, onClose }: DateTimePickerProps): ReactNode {
   const openDialogs = useEffectEvent(() => {
-    const options = { timeZoneName: IST_ZONE_NAME, is24Hour: true, onDismiss: onClose }
+    const options = { timeZoneName: IST_ZONE_NAME, is24Hour: true, onDismiss: onClose, onError: onClose }
 
     function openTimeDialog(_event: unknown, date: Date): void {
       DateTimePickerAndroid.open({

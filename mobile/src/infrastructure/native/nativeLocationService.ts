@@ -24,6 +24,11 @@ function toPositionReading({ coords, timestamp }: Location.LocationObject): Posi
   }
 }
 
+/** An approximate position is wrong by kilometres, which is unusable for a boundary warning or a distress call. */
+function allowsPreciseLocation({ granted, android, ios }: Location.LocationPermissionResponse): boolean {
+  return granted && android?.accuracy !== 'coarse' && ios?.accuracy !== 'reduced'
+}
+
 async function openLocationSettings(): Promise<void> {
   if (Platform.OS === 'android') await Linking.sendIntent('android.settings.LOCATION_SOURCE_SETTINGS')
   else await Linking.openSettings()
@@ -31,14 +36,15 @@ async function openLocationSettings(): Promise<void> {
 
 export const nativeLocationService: LocationService = {
   async checkAccess() {
-    const { granted } = await Location.getForegroundPermissionsAsync()
+    const permission = await Location.getForegroundPermissionsAsync()
 
-    return granted && Location.hasServicesEnabledAsync()
+    return allowsPreciseLocation(permission) && Location.hasServicesEnabledAsync()
   },
 
   async requestAccess() {
     const previousPermission = await Location.getForegroundPermissionsAsync()
-    if (!previousPermission.granted && !previousPermission.canAskAgain) return Linking.openSettings()
+    const isPromptAnswered = previousPermission.granted || !previousPermission.canAskAgain
+    if (isPromptAnswered && !allowsPreciseLocation(previousPermission)) return Linking.openSettings()
 
     const { granted } = await Location.requestForegroundPermissionsAsync()
     if (granted && !(await Location.hasServicesEnabledAsync())) await openLocationSettings()
