@@ -1,5 +1,6 @@
 import './preview.css'
 
+import { version } from '@chakara/mobile/package.json'
 import { App } from '@chakara/mobile/src/App'
 import { createAppServices } from '@stores/appServices'
 import { registerRootComponent } from 'expo'
@@ -8,6 +9,7 @@ import { BrowserChartRenderer } from './BrowserChartRenderer'
 import { requestBrowserConfirmation } from './browserConfirmation'
 import { BrowserDateTimePicker } from './BrowserDateTimePicker'
 import { browserLocationService } from './browserLocationService'
+import { browserNotificationService } from './browserNotificationService'
 import { BrowserRefreshControl } from './BrowserRefreshControl'
 import { openBrowserStorage } from './browserStorage'
 
@@ -21,7 +23,10 @@ const services = createAppServices({
   // The end-to-end tests serve the exported preview and the API from one origin.
   apiUrl: process.env.EXPO_PUBLIC_PREVIEW_API_URL ?? '/api',
   openStorage: openBrowserStorage,
+  deviceInfo: { appVersion: version, platform: 'web', osVersion: 'preview' },
+  stopStartupTimer: () => Math.round(performance.now()),
   locationService: browserLocationService,
+  notificationService: browserNotificationService,
   watchConnectivity: watchBrowserConnectivity,
   requestConfirmation: requestBrowserConfirmation,
   ChartRenderer: BrowserChartRenderer,

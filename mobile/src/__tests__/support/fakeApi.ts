@@ -37,6 +37,10 @@ function createDefaultHandlers(api) {
     'GET /weather': ({ query }) =>
       buildForecast({ lat: Number(query.lat), lon: Number(query.lon) }, Date.now(), api.getHourOverrides),
     'GET /tide-stations': () => ({ stations: [] }),
+    'PUT /device-token': () => null,
+    'GET /alerts': () => ({ alerts: api.alerts }),
+    'GET /tickets': () => ({ tickets: [] }),
+    'POST /diagnostics': () => null,
     'POST /sync': ({ body }) => buildSyncResponse(body)
   }
 }
@@ -45,8 +49,8 @@ function createDefaultHandlers(api) {
  * Replaces the HTTP adapter of axios. `handlers` maps "METHOD /path" to a function of `{ query, body, headers }` that
  * returns the response body. A route without a handler responds 404. Tests may assign every property of the result.
  */
-export function installFakeApi({ profile, advisories = [], getHourOverrides, handlers = {} }) {
-  const api = { profile, advisories, getHourOverrides, isReachable: true, requests: [] }
+export function installFakeApi({ profile, advisories = [], alerts = [], getHourOverrides, handlers = {} }) {
+  const api = { profile, advisories, alerts, getHourOverrides, isReachable: true, requests: [] }
   api.handlers = { ...createDefaultHandlers(api), ...handlers }
   api.listRequests = route => api.requests.filter(request => request.route === route)
 

@@ -30,7 +30,39 @@ function createFakeLocation({ position, isLocationAllowed = position !== undefin
   return location
 }
 
-/** Location is denied unless `options` has `position` or `isLocationAllowed`. Dialogs are confirmed by default. */
+/** `displayed` maps ids to notifications. As on a phone, the last press is reported again to each new listener. */
+function createFakeNotificationService({ areNotificationsAllowed = false }) {
+  const listeners = new Set()
+  let pressedId
+  const service = {
+    isAllowed: areNotificationsAllowed,
+    displayed: new Map(),
+    pressNotification(id) {
+      pressedId = id
+      service.displayed.delete(id)
+      act(() => listeners.forEach(listener => listener(id)))
+    },
+    checkPermission: async () => service.isAllowed,
+    requestPermission: jest.fn(async () => {}),
+    openSettings: jest.fn(async () => {}),
+    showNotification: jest.fn(async notification => void service.displayed.set(notification.id, notification)),
+    cancelNotification: async id => void service.displayed.delete(id),
+    cancelAllNotifications: async () => service.displayed.clear(),
+    watchPresses(listener) {
+      listeners.add(listener)
+      if (pressedId) void Promise.resolve(pressedId).then(listener)
+
+      return () => listeners.delete(listener)
+    }
+  }
+
+  return service
+}
+
+/**
+ * Location is denied unless `options` has `position` or `isLocationAllowed`, and notifications unless it has
+ * `areNotificationsAllowed`. Dialogs are confirmed by default.
+ */
 export function createFakeDevice(options) {
   const location = createFakeLocation(options)
   const device = { location, isOnline: options.isOnline ?? true, connectivityListener: null }
@@ -38,7 +70,10 @@ export function createFakeDevice(options) {
   device.dependencies = {
     apiUrl: 'https://api.chakara.test',
     openStorage: createMemoryStorageOpener(),
+    deviceInfo: { appVersion: '1.2.3', platform: 'android', osVersion: '34' },
+    stopStartupTimer: () => null,
     locationService: location.service,
+    notificationService: createFakeNotificationService(options),
     watchConnectivity(listener) {
       device.connectivityListener = listener
       listener(device.isOnline)

@@ -15,6 +15,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
+import { AlertsRow } from './AlertsRow'
 import { OptionRow } from './OptionRow'
 
 const THEME_ICONS = { system: Smartphone, day: Sun, night: Moon }
@@ -46,6 +47,7 @@ export function PreferenceRows(): ReactNode {
         value={preferences.theme}
         onChange={theme => preferencesStore.setState({ theme })}
       />
+      <AlertsRow />
       <SwitchRow
         leading={<Icon icon={NotebookText} color="textMuted" />}
         label={t('recordKeeping.switchLabel')}

@@ -9,7 +9,9 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
+import { HelpRows } from './HelpRows'
 import { PreferenceRows } from './PreferenceRows'
+import { ProfileRow } from './ProfileRow'
 import { SettingsRow } from './SettingsRow'
 import { SignOutRow } from './SignOutRow'
 
@@ -22,6 +24,7 @@ export function SettingsScreen(): ReactNode {
   return (
     <TabScreen title={t('common.tabs.settings')}>
       <ScrollView style={styles.scrollView} contentContainerStyle={styles.content}>
+        <ProfileRow />
         {role === 'editor' && (
           <>
             <SectionHeading title={t('settings.staff')} />
@@ -31,6 +34,7 @@ export function SettingsScreen(): ReactNode {
         <SectionHeading title={t('settings.preferences')} />
         <PreferenceRows />
         <SectionHeading title={t('settings.helpAndPrivacy')} />
+        <HelpRows />
         <SignOutRow />
       </ScrollView>
     </TabScreen>

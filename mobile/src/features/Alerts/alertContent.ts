@@ -1,0 +1,40 @@
+import type { Advisory, AdvisoryType } from '@chakara/domain/advisories/advisory'
+import type { Alert, AlertKind } from '@chakara/domain/alerts/alert'
+import { DAY_MS } from '@chakara/domain/time/durations'
+import { toEpochMs } from '@chakara/domain/time/ist'
+import type { LocalNotification } from '@infrastructure/notifications/NotificationService'
+import type { TFunction } from 'i18next'
+
+const ADVISORY_TYPE_BY_KIND: Record<AlertKind, AdvisoryType> = { pfz: 'pfz', high_bloom: 'bloom', warning: 'warning' }
+
+const DEFAULT_LIFETIME_MS = DAY_MS
+
+/** Returns the latest `validTo` of the alert's advisories, or the default lifetime when none is in `advisories`. */
+export function calculateAlertExpiry(alert: Alert, advisories: readonly Advisory[], currentTime: number): number {
+  const expiryTimes = advisories
+    .filter(({ id }) => alert.advisoryIds.includes(id))
+    .map(({ validTo }) => toEpochMs(validTo))
+
+  return expiryTimes.length > 0 ? Math.max(...expiryTimes) : currentTime + DEFAULT_LIFETIME_MS
+}
+
+export function buildAlertUrl({ kind, region, advisoryIds }: Alert): string {
+  if (kind === null) return `/advisories?region=${region}`
+  if (advisoryIds.length === 1) return `/advisories/${advisoryIds[0]}?region=${region}`
+
+  return `/advisories?type=${ADVISORY_TYPE_BY_KIND[kind]}&region=${region}`
+}
+
+export function buildNotification(t: TFunction, alert: Alert, expiresAt: number): LocalNotification {
+  const { id, kind, region, advisoryIds } = alert
+  const isUrgent = kind !== 'pfz'
+  const channelId = isUrgent ? 'warnings' : 'zones'
+
+  return {
+    id,
+    title: kind ? t(`alerts.notification.${kind}.title`, { count: advisoryIds.length }) : alert.title,
+    body: kind ? t(`alerts.notification.${kind}.body`, { region: t(`regions.${region}`) }) : alert.body,
+    channel: { id: channelId, name: t(`alerts.channels.${channelId}`), isUrgent },
+    expiresAt
+  }
+}
