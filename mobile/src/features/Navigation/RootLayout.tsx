@@ -1,3 +1,4 @@
+import { DiagnosticsReporter } from '@features/Diagnostics/DiagnosticsReporter'
 import { useAppServices } from '@hooks/useAppServices'
 import { Stack } from 'expo-router'
 import { type ReactNode, useSyncExternalStore } from 'react'
@@ -18,6 +19,7 @@ export function RootLayout(): ReactNode {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <AppearanceProvider>
+          <DiagnosticsReporter />
           <Stack screenOptions={{ headerShown: false }}>
             <Stack.Protected guard={hasProfile}>
               <Stack.Screen name="(main)" />
