@@ -14,6 +14,8 @@ export function SegmentedControl<Value extends string>({
   onChange
 }: SelectProps<Value>): ReactNode {
   const styles = useStyles()
+  // Segments are nearly equal in width, and a long word widens its segment instead of breaking.
+  const minWidth = `${80 / options.length}%` as const
 
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
@@ -26,7 +28,7 @@ export function SegmentedControl<Value extends string>({
             role="radio"
             aria-checked={isSelected}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isSelected && styles.selected]}
+            style={[styles.segment, { minWidth }, isSelected && styles.selected]}
           >
             <AppText
               align="center"
@@ -48,10 +50,11 @@ const useStyles = createStyleHook(colors => ({
     borderColor: colors.inputFill,
     borderRadius: CORNER_RADIUS + 2,
     borderWidth: 3,
-    flex: 1,
+    flexGrow: 1,
+    maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: SPACING.xs
   },
   selected: { backgroundColor: colors.selectedSegment },
-  track: { backgroundColor: colors.inputFill, borderRadius: CORNER_RADIUS, flexDirection: 'row' }
+  track: { backgroundColor: colors.inputFill, borderRadius: CORNER_RADIUS, flexDirection: 'row', flexWrap: 'wrap' }
 }))
