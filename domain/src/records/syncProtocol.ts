@@ -8,12 +8,19 @@ const MAX_IDENTIFIER_LENGTH = 64
 
 const cursorSchema = z.int().min(0)
 
+/** Has no range limit: one stored value that the phone refused would block every later sync. */
+const serverTimestampSchema = z.iso.datetime()
+
 /** One version of a record. `record: null` is a deletion. */
-const recordVersionSchema = z.object({ updatedAt: timestampSchema, record: z.looseObject({}).nullable() })
+const recordVersionSchema = z.object({ updatedAt: serverTimestampSchema, record: z.looseObject({}).nullable() })
 export type RecordVersion = z.infer<typeof recordVersionSchema>
 
-/** A version that the phone pushes, or that it pulls as a change. */
-export const mutationSchema = recordVersionSchema.extend({ collection: z.enum(COLLECTIONS), id: uuidSchema })
+/** A version that the phone pulls. */
+const changeSchema = recordVersionSchema.extend({ collection: z.enum(COLLECTIONS), id: uuidSchema })
+export type Change = z.infer<typeof changeSchema>
+
+/** A version that the phone pushes. */
+export const mutationSchema = changeSchema.extend({ updatedAt: timestampSchema })
 export type Mutation = z.infer<typeof mutationSchema>
 
 /** Identifies a mutation in its result, also when `mutationSchema` rejects these values. */
@@ -39,7 +46,7 @@ export const rejectionSchema = z.object({
 export type Rejection = z.infer<typeof rejectionSchema>
 
 const mutationResultSchema = z.discriminatedUnion('status', [
-  mutationKeySchema.extend({ status: z.literal('applied'), updatedAt: timestampSchema }),
+  mutationKeySchema.extend({ status: z.literal('applied'), updatedAt: serverTimestampSchema }),
   mutationKeySchema.extend({ status: z.literal('superseded'), ...recordVersionSchema.shape }),
   mutationKeySchema.extend({ status: z.literal('rejected'), error: rejectionSchema })
 ])
@@ -55,6 +62,6 @@ export const syncResponseSchema = z.object({
   checkpointId: uuidSchema.nullable(),
   /** True when the server has lost writes that the phone has seen. `changes` then starts from the beginning. */
   isReset: z.boolean(),
-  serverTime: timestampSchema
+  serverTime: serverTimestampSchema
 })
 export type SyncResponse = z.infer<typeof syncResponseSchema>

@@ -2,15 +2,17 @@ import type { Collection } from '@chakara/domain/records/collections'
 import type { RecordMetadata } from '@chakara/domain/records/commonFields'
 
 import { type KeyValueStorage, writeJson } from '../storage/KeyValueStorage'
+import type { KeyIndex } from './keyIndex'
 import { readEntry, type RecordEntry } from './recordEntry'
 
 export type CollectionStore = {
   /** The records with an edit that the server has not accepted, including rejected edits. */
   pendingIds: ReadonlySet<string>
-  syncedIds: ReadonlySet<string>
+  countSyncedEntries: () => number
   /** Returns the pending entry, or else the synced entry. */
   getEntry: (id: string) => RecordEntry | undefined
   readSyncedEntry: (id: string) => RecordEntry | undefined
+  getAllEntries: () => ReadonlyMap<string, RecordEntry>
   listRecords: () => readonly RecordMetadata[]
   writePendingEntry: (id: string, entry: RecordEntry) => void
   writeSyncedEntry: (id: string, entry: RecordEntry) => void
@@ -24,22 +26,26 @@ type KeyKind = 'synced' | 'pending'
  */
 export function createCollectionStore(
   storage: KeyValueStorage,
-  storageKeys: readonly string[],
+  keyIndex: KeyIndex,
   collection: Collection,
   onCorruptEntry: () => void
 ): CollectionStore {
   const prefixes = { synced: `${collection}/synced/`, pending: `${collection}/pending/` }
-  const ids = { synced: collectIds(storageKeys, prefixes.synced), pending: collectIds(storageKeys, prefixes.pending) }
   const entryCache = new Map<string, RecordEntry>()
+  let isCacheComplete = false
   let listCache: RecordMetadata[] | null = null
+
+  function getIds(kind: KeyKind): Set<string> {
+    return keyIndex.getIds(prefixes[kind])
+  }
 
   function removeKey(kind: KeyKind, id: string): void {
     storage.remove(prefixes[kind] + id)
-    ids[kind].delete(id)
+    getIds(kind).delete(id)
   }
 
   function readKey(kind: KeyKind, id: string): RecordEntry | undefined {
-    if (!ids[kind].has(id)) return undefined
+    if (!getIds(kind).has(id)) return undefined
 
     const entry = readEntry(storage, prefixes[kind] + id, id)
     if (!entry) {
@@ -52,7 +58,7 @@ export function createCollectionStore(
 
   function writeKey(kind: KeyKind, id: string, entry: RecordEntry): void {
     writeJson(storage, prefixes[kind] + id, entry)
-    ids[kind].add(id)
+    getIds(kind).add(id)
     if (entry.record !== (entryCache.get(id)?.record ?? null)) listCache = null
     entryCache.set(id, entry)
   }
@@ -64,13 +70,21 @@ export function createCollectionStore(
     return entry
   }
 
+  function getAllEntries(): ReadonlyMap<string, RecordEntry> {
+    if (!isCacheComplete) for (const id of [...getIds('synced'), ...getIds('pending')]) getEntry(id)
+    isCacheComplete = true
+
+    return entryCache
+  }
+
   return {
-    pendingIds: ids.pending,
-    syncedIds: ids.synced,
+    pendingIds: getIds('pending'),
+    countSyncedEntries: () => keyIndex.countIds(prefixes.synced),
     getEntry,
+    getAllEntries,
     readSyncedEntry: id => readKey('synced', id),
     listRecords() {
-      listCache ??= [...new Set([...ids.synced, ...ids.pending])].flatMap(id => getEntry(id)?.record ?? [])
+      listCache ??= [...getAllEntries().values()].map(entry => entry.record).filter(record => record !== null)
 
       return listCache
     },
@@ -78,11 +92,7 @@ export function createCollectionStore(
     writeSyncedEntry(id, entry) {
       writeKey('synced', id, entry)
       // After a crash at this point the edit is pushed again, which is idempotent.
-      if (ids.pending.has(id)) removeKey('pending', id)
+      if (getIds('pending').has(id)) removeKey('pending', id)
     }
   }
-}
-
-function collectIds(storageKeys: readonly string[], prefix: string): Set<string> {
-  return new Set(storageKeys.filter(key => key.startsWith(prefix)).map(key => key.slice(prefix.length)))
 }

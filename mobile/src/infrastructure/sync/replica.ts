@@ -3,6 +3,7 @@ import { z } from 'zod'
 
 import { type KeyValueStorage, readJson, writeJson } from '../storage/KeyValueStorage'
 import { type CollectionStore, createCollectionStore } from './collectionStore'
+import { createKeyIndex } from './keyIndex'
 
 const METADATA_KEY = 'sync-metadata'
 
@@ -40,12 +41,12 @@ export type Replica = {
 
 /** When a value is corrupt or a key is missing, the cursor is reset so that the next sync pulls every record again. */
 export function openReplica(storage: KeyValueStorage, onCorruptEntry: () => void): Replica {
-  const storageKeys = storage.getAllKeys()
+  const keyIndex = createKeyIndex(storage.getAllKeys())
   const stores = { vessels: openStore('vessels'), trips: openStore('trips'), catches: openStore('catches') }
   let metadata = metadataSchema.safeParse(readJson(storage, METADATA_KEY)).data ?? INITIAL_METADATA
 
   function openStore(collection: Collection): CollectionStore {
-    return createCollectionStore(storage, storageKeys, collection, () => {
+    return createCollectionStore(storage, keyIndex, collection, () => {
       updateMetadata({ cursor: null })
       onCorruptEntry()
     })
@@ -57,7 +58,7 @@ export function openReplica(storage: KeyValueStorage, onCorruptEntry: () => void
   }
 
   function countSyncedEntries(): number {
-    return COLLECTIONS.reduce((count, collection) => count + stores[collection].syncedIds.size, 0)
+    return COLLECTIONS.reduce((count, collection) => count + stores[collection].countSyncedEntries(), 0)
   }
 
   if (countSyncedEntries() < metadata.syncedEntryCount) metadata = { ...metadata, cursor: null }

@@ -1,4 +1,4 @@
-import type { Mutation, MutationResult, SyncResponse } from '@chakara/domain/records/syncProtocol'
+import type { Change, Mutation, MutationResult, SyncResponse } from '@chakara/domain/records/syncProtocol'
 import { toEpochMs } from '@chakara/domain/time/ist'
 
 import type { CollectionStore } from './collectionStore'
@@ -10,11 +10,8 @@ import { calculateClockOffsetMs } from './serverClock'
 type CompletedRequest = { cursor: number | null; mutations: Mutation[]; requestTime: number; responseTime: number }
 
 /** Each entry keeps its `updatedAt`, so the server applies only the versions that it has lost. */
-function queueSyncedEntries(store: CollectionStore): void {
-  for (const id of store.syncedIds) {
-    const entry = store.getEntry(id)
-    if (entry) store.writePendingEntry(id, entry)
-  }
+function queueAllEntries(store: CollectionStore): void {
+  for (const [id, entry] of store.getAllEntries()) store.writePendingEntry(id, entry)
 }
 
 function applyResult(store: CollectionStore, { id, updatedAt }: Mutation, result: MutationResult): void {
@@ -28,7 +25,7 @@ function applyResult(store: CollectionStore, { id, updatedAt }: Mutation, result
   else store.writeSyncedEntry(id, createEntry(id, { updatedAt: result.updatedAt, record: entry.record }))
 }
 
-function applyChange(store: CollectionStore, change: Mutation): void {
+function applyChange(store: CollectionStore, change: Change): void {
   // If the change is later than the pending edit, the push of that edit returns it again.
   if (!store.pendingIds.has(change.id)) store.writeSyncedEntry(change.id, createEntry(change.id, change))
 }
@@ -40,7 +37,7 @@ function applyChange(store: CollectionStore, change: Mutation): void {
 export function applySyncResponse(replica: Replica, request: CompletedRequest, response: SyncResponse): void {
   const { stores } = replica
   const { results, changes, cursor, hasMore, checkpointId } = response
-  if (response.isReset) Object.values(stores).forEach(queueSyncedEntries)
+  if (response.isReset) Object.values(stores).forEach(queueAllEntries)
 
   // The cursor differs when a corrupt entry was found during the request. That reset must not be overwritten.
   const isCursorCurrent = replica.getMetadata().cursor === request.cursor
