@@ -106,6 +106,7 @@ it('three devices converge and lose no edit', { timeout: MINUTE_MS + HISTORY_COU
     server.clock.currentTime = TEST_TIME
     const devices = [0, 1, 2].map(() => createTestDevice(server, user))
     const history = { edits: [], hasWrongClocks, syncDevice, restoreBackup: null }
+    if (hasWrongClocks) devices.forEach((device, index) => (device.clockErrorMs = (1 - index) * DAY_MS))
 
     for (const step of steps) {
       server.clock.currentTime += step.elapsedMs
