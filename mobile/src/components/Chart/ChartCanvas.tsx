@@ -22,16 +22,17 @@ import { StyleSheet, View } from 'react-native'
 
 import { AppText } from '../Elements/AppText'
 import { ScaleBar } from './ScaleBar'
-import { useChartCamera } from './useChartCamera'
+import { type ChartFocus, useChartCamera } from './useChartCamera'
 
-export type ChartCanvasProps = {
-  /** The chart fits these positions at first, and again whenever `focusKey` changes. Must not be empty. */
-  focusPositions: readonly Position[]
-  focusKey?: string | number
+export type ChartCanvasProps = ChartFocus & {
+  /** The height that controls cover at the top. */
+  topInset?: number
   /** The height that a sheet covers at the bottom. */
   bottomInset?: number
   advisories?: readonly Advisory[]
   selectedAdvisoryId?: string
+  /** Drawn in grey. */
+  expiredAdvisoryId?: string
   /** Drawn as lines. */
   routes?: readonly (readonly Position[])[]
   /** Drawn as numbered circles. */
@@ -69,12 +70,8 @@ export function ChartCanvas(props: ChartCanvasProps): ReactNode {
   const { t } = useTranslation()
   const { colors } = useAppearance()
   const { ChartRenderer } = useAppServices()
-  const viewport = { width: props.size.width, height: props.size.height, bottomInset }
-  const { targetCamera, visibleCamera, setVisibleCamera } = useChartCamera(
-    props.focusPositions,
-    props.focusKey,
-    viewport
-  )
+  const viewport = { width: props.size.width, height: props.size.height, topInset: props.topInset ?? 0, bottomInset }
+  const { targetCamera, visibleCamera, setVisibleCamera } = useChartCamera(props, viewport)
   const kmPerDp = getKmPerDp(visibleCamera)
 
   return (
@@ -82,7 +79,7 @@ export function ChartCanvas(props: ChartCanvasProps): ReactNode {
       <ChartRenderer
         colors={colors}
         overlays={[
-          buildAdvisoryOverlay(colors, advisories, props.selectedAdvisoryId),
+          buildAdvisoryOverlay(colors, advisories, props.selectedAdvisoryId, props.expiredAdvisoryId),
           buildCurrentOverlay(colors, advisories, visibleCamera.zoom),
           buildRouteOverlay(colors, routes, props.draftGeometry),
           buildBearingOverlay(colors, props.bearingLine),

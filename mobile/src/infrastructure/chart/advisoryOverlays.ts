@@ -1,5 +1,7 @@
 import type { Advisory } from '@chakara/domain/advisories/advisory'
+import { calculateBounds } from '@chakara/domain/geo/bounds'
 import { type Geometry, getGeometryPaths } from '@chakara/domain/geo/geometry'
+import { findNearestPoint } from '@chakara/domain/geo/nearestPoint'
 import { type Position, toPosition } from '@chakara/domain/geo/position'
 import { ADVISORY_TONES } from '@constants/advisoryTones'
 import { type Palette, TONES } from '@constants/colors'
@@ -30,14 +32,17 @@ function isDrawnAsArrowOnly({ type, geometry, currentDirDeg }: Advisory): boolea
 export function buildAdvisoryOverlay(
   colors: Palette,
   advisories: readonly Advisory[],
-  selectedAdvisoryId: string | undefined
+  selectedAdvisoryId: string | undefined,
+  expiredAdvisoryId: string | undefined
 ): ChartOverlay {
   const features = advisories.flatMap(advisory => {
     if (!advisory.geometry || isDrawnAsArrowOnly(advisory)) return []
 
+    const tone = advisory.id === expiredAdvisoryId ? 'neutral' : ADVISORY_TONES[advisory.type]
+
     return buildFeature(advisory.geometry, {
       advisoryId: advisory.id,
-      color: colors[TONES[ADVISORY_TONES[advisory.type]].foreground],
+      color: colors[TONES[tone].foreground],
       lineWidth: advisory.id === selectedAdvisoryId ? 5 : 2.2
     })
   })
@@ -77,16 +82,16 @@ export function buildAdvisoryOverlay(
   ])
 }
 
-function getMiddleVertex(geometry: Geometry): Position {
-  const vertices = getGeometryPaths(geometry).flat()
+function findCentralPoint(geometry: Geometry): Position {
+  const [west, south, east, north] = calculateBounds(getGeometryPaths(geometry).flat().map(toPosition))
 
-  return toPosition(vertices[Math.floor(vertices.length / 2)]!)
+  return findNearestPoint({ lat: (south + north) / 2, lon: (west + east) / 2 }, geometry)
 }
 
 function buildArrowFeatures({ geometry, currentDirDeg, currentSpeedKn }: Advisory, zoom: number): Feature[] {
   if (!geometry || currentDirDeg === null) return []
 
-  const centre = getMiddleVertex(geometry)
+  const centre = findCentralPoint(geometry)
   const tail = offsetOnScreen(centre, currentDirDeg, -ARROW_HALF_LENGTH_DP, zoom)
   const tip = offsetOnScreen(centre, currentDirDeg, ARROW_HALF_LENGTH_DP, zoom)
   const leftCorner = offsetOnScreen(tip, currentDirDeg - ARROWHEAD_ANGLE_DEG, ARROWHEAD_LENGTH_DP, zoom)
