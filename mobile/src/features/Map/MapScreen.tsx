@@ -1,9 +1,107 @@
-import { TabScreen } from '@components/Layout/TabScreen'
-import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
+import { listActiveZones } from '@chakara/domain/advisories/proximity'
+import { isAdvisoryActive } from '@chakara/domain/advisories/validity'
+import { calculateCourseToGeometry } from '@chakara/domain/geo/nearestPoint'
+import { Chart } from '@components/Chart/Chart'
+import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
+import { Screen } from '@components/Layout/Screen'
+import { MIN_TOUCH_SIZE, SPACING } from '@constants/layout'
+import { useAdvisories } from '@hooks/useAdvisories'
+import { useCurrentTime } from '@hooks/useCurrentTime'
+import { useLivePosition } from '@hooks/useLivePosition'
+import { useProfile } from '@hooks/useProfile'
+import { useViewedRegion } from '@hooks/useViewedRegion'
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import { type ReactNode, useState } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { AdvisorySheet } from './AdvisorySheet'
+import { LocateControl } from './LocateControl'
+import { MapToolbar } from './MapToolbar'
+import { listOverviewPositions } from './overviewPositions'
+import { useLatestFocus } from './useLatestFocus'
+import { useLocateRequest } from './useLocateRequest'
+import { useMapLayers } from './useMapLayers'
+import { useSavedRoutes } from './useSavedRoutes'
+
+const TOOLBAR_HEIGHT = MIN_TOUCH_SIZE + SPACING.xxl
 
 export function MapScreen(): ReactNode {
-  const { t } = useTranslation()
+  const router = useRouter()
+  const insets = useSafeAreaInsets()
+  const { advisoryId } = useLocalSearchParams()
+  const { units } = useProfile()
+  const { landingCentre, nearbyRegionIds } = useViewedRegion()
+  const currentTime = useCurrentTime()
+  const result = useAdvisories(nearbyRegionIds)
+  const routes = useSavedRoutes()
+  const livePosition = useLivePosition()
+  const locateRequest = useLocateRequest(livePosition)
+  const layers = useMapLayers()
+  const [sheetHeight, setSheetHeight] = useState(0)
 
-  return <TabScreen title={t('common.tabs.map')}>{null}</TabScreen>
+  const { hiddenLayers } = layers
+  const advisories = result.advisories.filter(
+    advisory =>
+      isAdvisoryActive(advisory, currentTime) && (advisory.id === advisoryId || !hiddenLayers.includes(advisory.type))
+  )
+  const selectedAdvisory = advisories.find(({ id }) => id === advisoryId)
+  const course = selectedAdvisory?.geometry ? calculateCourseToGeometry(landingCentre, selectedAdvisory.geometry) : null
+  const bottomInset = course ? sheetHeight : 0
+  const zones = listActiveZones(result.advisories, landingCentre, currentTime)
+
+  const overviewKey = `${landingCentre.lat}:${landingCentre.lon}:${result.receivedAt !== null}:${zones.length > 0}`
+  const focus = useLatestFocus(
+    { focusKey: overviewKey, focusPositions: listOverviewPositions(landingCentre, zones) },
+    course && {
+      focusKey: `${overviewKey}:${advisoryId}:${sheetHeight > 0}`,
+      focusPositions: [landingCentre, course.position],
+      isZoomPreserved: true
+    },
+    locateRequest.focus
+  )
+
+  function selectAdvisory(id: string | undefined): void {
+    router.setParams({ advisoryId: id })
+  }
+
+  function locateBoat(): void {
+    layers.setLayerVisible('position', true)
+    locateRequest.toggleRequest()
+  }
+
+  return (
+    <Screen isTopInsetHandled isBottomInsetHandled>
+      <Chart
+        {...focus}
+        topInset={insets.top + TOOLBAR_HEIGHT}
+        bottomInset={bottomInset}
+        advisories={advisories}
+        selectedAdvisoryId={selectedAdvisory?.id}
+        bearingLine={course && { origin: landingCentre, destination: course.position }}
+        routes={hiddenLayers.includes('routes') ? [] : routes}
+        markedPosition={landingCentre}
+        boatPosition={livePosition.state === 'live' && !hiddenLayers.includes('position') ? livePosition.reading : null}
+        scaleUnits={units}
+        onPress={(_position, advisory) => selectAdvisory(advisory?.id)}
+      >
+        <MapToolbar result={result} layers={layers} onClearSelection={() => selectAdvisory(undefined)} />
+        <LocateControl
+          livePosition={livePosition}
+          isPending={locateRequest.isPending}
+          bottomInset={bottomInset}
+          onPress={locateBoat}
+        />
+        {selectedAdvisory && course && (
+          <AdvisorySheet
+            advisory={selectedAdvisory}
+            origin={landingCentre}
+            course={course}
+            onHeightChange={setSheetHeight}
+            onClose={() => selectAdvisory(undefined)}
+          />
+        )}
+      </Chart>
+      <DisclaimerFooter />
+    </Screen>
+  )
 }

@@ -1,0 +1,1 @@
+export { AdvisoryDetailScreen as default } from '@features/Advisories/AdvisoryDetailScreen'

@@ -1,0 +1,1 @@
+export { AdvisoriesScreen as default } from '@features/Advisories/AdvisoriesScreen'

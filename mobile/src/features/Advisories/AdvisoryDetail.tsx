@@ -1,0 +1,68 @@
+import type { Advisory } from '@chakara/domain/advisories/advisory'
+import { getValidityState, isAdvisoryActive } from '@chakara/domain/advisories/validity'
+import { calculateCourseToGeometry } from '@chakara/domain/geo/nearestPoint'
+import { Button } from '@components/Buttons/Button'
+import { ActionBar } from '@components/Layout/ActionBar'
+import { ScreenHeader } from '@components/Layout/ScreenHeader'
+import { StaleDataBar } from '@components/States/StaleDataBar'
+import { ReadAloudButton } from '@features/Speech/ReadAloudButton'
+import type { AdvisoriesResult } from '@hooks/useAdvisories'
+import { useCurrentTime } from '@hooks/useCurrentTime'
+import { useRefreshControl } from '@hooks/useRefreshControl'
+import { useRouter } from 'expo-router'
+import Route from 'lucide-react-native/icons/route'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { ScrollView } from 'react-native'
+
+import { AdvisoryChart } from './AdvisoryChart'
+import { AdvisoryDescription } from './AdvisoryDescription'
+import { AdvisoryMetadata } from './AdvisoryMetadata'
+import { buildTripPlanHref } from './advisoryRoutes'
+import { useBearingOrigin } from './useBearingOrigin'
+import { useDataAge } from './useDataAge'
+import { useSpokenAdvisory } from './useSpokenAdvisory'
+
+/** `result` holds the advisories of `advisory.region`. */
+export function AdvisoryDetail({ advisory, result }: { advisory: Advisory; result: AdvisoriesResult }): ReactNode {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const currentTime = useCurrentTime()
+  const refreshControl = useRefreshControl(result.refresh)
+  const { updatedAt, subtitle } = useDataAge(result)
+  const origin = useBearingOrigin(advisory.region)
+  const course = advisory.geometry && calculateCourseToGeometry(origin, advisory.geometry)
+  const state = getValidityState(advisory, currentTime)
+  const spokenText = useSpokenAdvisory({ advisory, origin, course }, updatedAt, currentTime)
+  const drawnAdvisories = result.advisories.filter(other => other === advisory || isAdvisoryActive(other, currentTime))
+
+  return (
+    <>
+      <ScreenHeader title={t(`common.advisoryType.${advisory.type}`)} subtitle={subtitle}>
+        <ReadAloudButton text={spokenText} />
+      </ScreenHeader>
+      <StaleDataBar requestState={result.requestState} updatedAt={updatedAt} />
+      <ScrollView refreshControl={refreshControl}>
+        {course && (
+          <AdvisoryChart
+            advisory={advisory}
+            state={state}
+            drawnAdvisories={drawnAdvisories}
+            bearingLine={{ origin, destination: course.position }}
+          />
+        )}
+        <AdvisoryDescription advisory={advisory} origin={origin} course={course} state={state} />
+        <AdvisoryMetadata advisory={advisory} origin={origin} state={state} />
+      </ScrollView>
+      {advisory.type === 'pfz' && state !== 'expired' && (
+        <ActionBar>
+          <Button
+            icon={Route}
+            label={t('advisories.detail.planTrip')}
+            onPress={() => router.push(buildTripPlanHref(advisory))}
+          />
+        </ActionBar>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,74 @@
+import type { RegionId } from '@chakara/domain/regions/regions'
+import { AppText } from '@components/Elements/AppText'
+import { Notice } from '@components/States/Notice'
+import { StaleDataBar } from '@components/States/StaleDataBar'
+import { SPACING } from '@constants/layout'
+import { isAdvisoryCounted } from '@features/Advisories/advisoryCategories'
+import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
+import { buildAdvisoryHref } from '@features/Advisories/advisoryRoutes'
+import { useDataAge } from '@features/Advisories/useDataAge'
+import { useEmptyExplanation } from '@features/Advisories/useEmptyExplanation'
+import { formatValidity } from '@features/Advisories/validityText'
+import type { AdvisoriesResult } from '@hooks/useAdvisories'
+import { useCurrentTime } from '@hooks/useCurrentTime'
+import { useRouter } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+import { FloatingCard } from './FloatingCard'
+
+/** What the chart cannot draw: the age of its data, an official warning, and the reason for having no zones. */
+export function MapStatus({ result, regionId }: { result: AdvisoriesResult; regionId: RegionId }): ReactNode {
+  const { advisories, receivedAt, requestState } = result
+  const { t } = useTranslation()
+  const router = useRouter()
+  const currentTime = useCurrentTime()
+  const { updatedAt, subtitle } = useDataAge(result)
+  const explanation = useEmptyExplanation('pfz', result, regionId, currentTime)
+  const isFetching = requestState === 'fetching'
+  const ageText = isFetching ? t('map.updating') : subtitle
+  const [warning] = advisories
+    .filter(
+      advisory =>
+        advisory.type === 'warning' && advisory.region === regionId && isAdvisoryCounted(advisory, currentTime)
+    )
+    .sort((first, second) => Date.parse(first.validFrom) - Date.parse(second.validFrom))
+
+  return (
+    <>
+      <FloatingCard isCompact>
+        <StaleDataBar requestState={requestState} updatedAt={updatedAt} />
+        {ageText && (
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.age}>
+            {ageText}
+          </AppText>
+        )}
+      </FloatingCard>
+      {warning && (
+        <FloatingCard>
+          <Notice
+            tone="danger"
+            icon={ADVISORY_ICONS.warning}
+            message={`${warning.title} · ${formatValidity(t, warning, currentTime)}`}
+            action={{ label: t('map.details'), onPress: () => router.push(buildAdvisoryHref(warning)) }}
+          />
+        </FloatingCard>
+      )}
+      {explanation && !(isFetching && receivedAt === null) && (
+        <FloatingCard>
+          <Notice
+            tone="primary"
+            icon={explanation.icon}
+            message={explanation.title}
+            action={{ label: t('map.details'), onPress: () => router.push('/advisories') }}
+          />
+        </FloatingCard>
+      )}
+    </>
+  )
+}
+
+const styles = StyleSheet.create({
+  age: { paddingHorizontal: SPACING.sm, paddingVertical: 3 }
+})
