@@ -12,17 +12,33 @@ async function extractAsset(moduleId: number): Promise<string> {
   return localUri
 }
 
-/** MapLibre Native reads tiles and glyphs from files: `pmtiles://asset://` crashes on Android. */
-export async function extractChartFiles(): Promise<ChartUrls> {
+async function extractAllAssets(): Promise<ChartUrls> {
   const [tilesUri, glyphsUri] = await Promise.all([extractAsset(TILES_ASSET), extractAsset(GLYPHS_ASSET)])
 
   const fontDirectory = new Directory(Paths.cache, 'glyphs', CHART_FONT)
   fontDirectory.create({ intermediates: true, idempotent: true })
+  const assetFile = new File(glyphsUri)
   const glyphFile = new File(fontDirectory, '0-255.pbf')
-  if (!glyphFile.exists) new File(glyphsUri).copySync(glyphFile)
+  // The hashes differ when the copy is missing, incomplete or from an earlier release.
+  if (glyphFile.md5 !== assetFile.md5) assetFile.copySync(glyphFile, { overwrite: true })
 
   return {
     tilesUrl: `pmtiles://${tilesUri}`,
     glyphsUrl: glyphFile.uri.replace(`${CHART_FONT}/0-255`, '{fontstack}/{range}')
   }
+}
+
+let pendingExtraction: Promise<ChartUrls> | undefined
+
+/**
+ * MapLibre Native reads tiles and glyphs from files: `pmtiles://asset://` crashes on Android. Concurrent calls share
+ * one extraction, because expo-asset writes the file in place. The result is not retained, because the system can
+ * clear the cache directory at any time.
+ */
+export function extractChartFiles(): Promise<ChartUrls> {
+  pendingExtraction ??= extractAllAssets().finally(() => {
+    pendingExtraction = undefined
+  })
+
+  return pendingExtraction
 }
