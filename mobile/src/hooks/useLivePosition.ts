@@ -1,4 +1,4 @@
-import { SECOND_MS } from '@chakara/domain/time/durations'
+import { isReadingLost, READING_CHECK_INTERVAL_MS } from '@chakara/domain/navigation/readingAge'
 import type { PositionReading } from '@infrastructure/location/LocationService'
 import { useIsFocused } from 'expo-router'
 import { useStore } from 'zustand'
@@ -7,7 +7,7 @@ import { useAppServices } from './useAppServices'
 import { useCurrentTime } from './useCurrentTime'
 import { useLocationReceiver } from './useLocationReceiver'
 
-export const READING_LIFETIME_MS = 60 * SECOND_MS
+export { READING_LIFETIME_MS } from '@chakara/domain/navigation/readingAge'
 
 export type LivePosition =
   | { state: 'denied' | 'searching'; reading: null }
@@ -17,11 +17,11 @@ export type LivePosition =
 /** Tracks the position continuously while the calling screen is focused. */
 export function useLivePosition(): LivePosition {
   const { access, reading } = useStore(useAppServices().locationStore)
-  const currentTime = useCurrentTime(5 * SECOND_MS)
+  const currentTime = useCurrentTime(READING_CHECK_INTERVAL_MS)
   useLocationReceiver(useIsFocused())
 
   if (access === 'denied') return { state: 'denied', reading: null }
   if (!reading) return { state: 'searching', reading: null }
 
-  return { state: currentTime - reading.measuredAt > READING_LIFETIME_MS ? 'lost' : 'live', reading }
+  return { state: isReadingLost(reading, currentTime) ? 'lost' : 'live', reading }
 }

@@ -1,4 +1,5 @@
 import type { Position } from '@chakara/domain/geo/position'
+import { isReadingOlderThan } from '@chakara/domain/navigation/readingAge'
 import { roundToDecimals } from '@chakara/domain/numbers/rounding'
 import { MINUTE_MS } from '@chakara/domain/time/durations'
 import type { LocationState } from '@stores/locationStore'
@@ -22,14 +23,14 @@ export function useRecentPosition(): Position | null {
   const currentTime = useCurrentTime()
 
   function selectPosition({ reading }: LocationState): Position | null {
-    if (!reading || currentTime - reading.measuredAt > MAX_USABLE_AGE_MS) return null
+    if (!reading || isReadingOlderThan(reading, MAX_USABLE_AGE_MS, currentTime)) return null
 
     return { lat: roundToDecimals(reading.lat, 3), lon: roundToDecimals(reading.lon, 3) }
   }
 
   const isRefreshDue = useStore(
     locationStore,
-    ({ reading }) => !reading || currentTime - reading.measuredAt > REFRESH_AGE_MS
+    ({ reading }) => !reading || isReadingOlderThan(reading, REFRESH_AGE_MS, currentTime)
   )
   useLocationReceiver(useIsFocused() && isRefreshDue)
 

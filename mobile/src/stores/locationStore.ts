@@ -13,6 +13,11 @@ export type LocationState = {
   acquireReceiver: () => () => void
 }
 
+/** A timestamp in the future leaves the age unknown, and an older reading must not replace a newer one. */
+function isCachedReadingUsable({ measuredAt }: PositionReading, storedReading: PositionReading | null): boolean {
+  return measuredAt <= Date.now() && measuredAt >= (storedReading?.measuredAt ?? 0)
+}
+
 export function createLocationStore(locationService: LocationService): StoreApi<LocationState> {
   let consumerCount = 0
   let subscription: Promise<(() => void) | undefined> | undefined
@@ -26,7 +31,8 @@ export function createLocationStore(locationService: LocationService): StoreApi<
         // live and gets the phone's time, because satellite time can differ from the phone's clock by any amount.
         const isLive = reading.measuredAt > previousTimestamp
         previousTimestamp = reading.measuredAt
-        set({ reading: { ...reading, measuredAt: isLive ? Date.now() : Math.min(reading.measuredAt, Date.now()) } })
+        if (isLive) set({ reading: { ...reading, measuredAt: Date.now() } })
+        else if (isCachedReadingUsable(reading, get().reading)) set({ reading })
       }
 
       try {
