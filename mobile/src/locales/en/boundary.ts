@@ -8,6 +8,29 @@ export const boundary = {
     thailand: 'Thailand',
     indonesia: 'Indonesia'
   },
+  title: {
+    caution: 'Near the {{country}} boundary',
+    alarm: 'Danger! The {{country}} boundary is very close',
+    beyond: 'You have crossed the {{country}} boundary'
+  },
+  instruction: {
+    caution: 'Do not cross the line.',
+    alarm: 'Turn away from the line now.',
+    beyond: 'Turn back now.'
+  },
+  instructionWithDirection: {
+    caution: 'Go {{direction}} to move away.',
+    alarm: 'Turn away now. Go {{direction}}.',
+    beyond: 'Turn back now. Go {{direction}}.'
+  },
+  spokenDistance: 'The line is {{distance}} away.',
+  lost: 'GPS lost. The boundary warning cannot update.',
+  locationOff: 'Location is off. The boundary warning cannot update.',
+  lastKnown: {
+    near: 'Last known: {{distance}} from the {{country}} boundary, {{age}}.',
+    beyond: 'Last known: {{distance}} beyond the {{country}} boundary, {{age}}.'
+  },
+  hide: 'Hide until GPS is back',
   route: {
     crosses: 'The route crosses the {{country}} sea boundary between points {{start}} and {{end}}.',
     beyond: 'The route is beyond the {{country}} sea boundary between points {{start}} and {{end}}.'
