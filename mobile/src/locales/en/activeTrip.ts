@@ -1,1 +1,32 @@
-export const activeTrip = {}
+export const activeTrip = {
+  title: 'Active trip',
+  atSeaFor: 'At sea for {{duration}}',
+  notActiveTitle: 'You are not on this trip now',
+  notActiveText: 'It has not started, or it is over.',
+  showBoat: 'Show the boat and the next point',
+  toPoint: 'To point {{number}}',
+  toNamedPoint: 'To point {{number}}, {{name}}',
+  routeFinished: 'Route done. Back to {{name}}',
+  previousPoint: 'Previous point',
+  nextPoint: 'Next point',
+  bearingFromBoat: 'Bearing from your boat: {{bearing}}',
+  travelTime: 'about {{duration}}',
+  position: 'Position',
+  lastKnown: 'Last known, {{age}}',
+  speed: 'Speed',
+  backTo: 'Back to {{name}}',
+  caught: 'Caught so far',
+  weatherSource: 'Weather data by {{source}}',
+  advisorySources: 'Advisories by {{sources}}',
+  logCatch: 'Log catch',
+  gps: {
+    searchingTitle: 'Looking for GPS',
+    searchingText: 'Hold the phone under open sky. It can take a minute.',
+    lostTitle: 'GPS lost',
+    lostText: 'Looking for it again. Hold the phone under open sky.',
+    deniedTitle: 'Location is off',
+    deniedText: 'GPS works without a mobile signal.',
+    turnOn: 'Turn on location',
+    weak: 'GPS is weak. Your position can be wrong by {{distance}}.'
+  }
+}
