@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { type Bounds, calculateDistanceToBoundsKm } from '../geo/bounds'
+import { type Bounds, calculateDistanceToBoundsKm, isInsideBounds } from '../geo/bounds'
 import type { Position } from '../geo/position'
 
 /** The 14 PFZ sectors of INCOIS, in the order of their sector numbers. */
@@ -50,6 +50,10 @@ export const REGIONS: Record<RegionId, Region> = {
   andaman: { name: 'Andaman', centre: { lat: 12.05, lon: 93.26 }, bounds: [91.7, 10, 94.6, 14] },
   nicobar: { name: 'Nicobar', centre: { lat: 8, lon: 93.75 }, bounds: [92.1, 6.3, 94.5, 10] },
   lakshadweep: { name: 'Lakshadweep', centre: { lat: 10.57, lon: 72.79 }, bounds: [71.2, 7.9, 74.3, 12.8] }
+}
+
+export function findRegionIdsAt(position: Position): RegionId[] {
+  return REGION_IDS.filter(regionId => isInsideBounds(position, REGIONS[regionId].bounds))
 }
 
 const NEARBY_REGION_DISTANCE_KM = 100

@@ -4,6 +4,7 @@ const BRAND_COLORS = {
   brandAccent: '#5B8CC4',
   onBrand: '#FFFFFF',
   onBrandMuted: '#B4C0D6',
+  dangerOnBrand: '#FF8A80',
   cautionFill: '#F5B81C',
   scrim: 'rgba(5, 10, 20, 0.55)'
 }

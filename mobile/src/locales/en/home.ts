@@ -1,1 +1,37 @@
-export const home = {}
+export const home = {
+  help: 'Emergency help',
+  locationPrompt: 'Turn on location for the weather and tides where you are.',
+  weather: {
+    wind: 'Wind',
+    waves: 'Waves',
+    windDirection: 'from {{direction}}',
+    wavePeriod: 'every {{seconds}} s',
+    offset: 'Forecast for a point {{distance}} away',
+    credit: 'Weather data by {{source}}',
+    unavailable: 'No forecast available offline',
+    ended: 'The saved forecast has ended',
+    unavailableHint: 'You need a signal to get a new one.'
+  },
+  zones: {
+    count_one: '{{count}} fishing zone',
+    count_other: '{{count}} fishing zones',
+    nearest: 'Nearest {{distance}}, {{direction}}',
+    origin: 'From {{landingCentre}}'
+  },
+  blooms: {
+    count_one: '{{count}} algal bloom',
+    count_other: '{{count}} algal blooms',
+    none: 'No bloom warnings',
+    tooOld: 'Bloom warnings are out of date',
+    checked: 'Checked {{age}}'
+  },
+  currents: { title: 'Current {{speed}}', forecast: 'From the forecast' },
+  speech: {
+    noForecast: 'There is no forecast',
+    wind: 'The wind is {{speed}}',
+    windDirection: 'It blows from the {{direction}}',
+    waves: 'The waves are {{height}} high',
+    tide: { high: 'High tide is at {{time}}', low: 'Low tide is at {{time}}' },
+    nearestZone: 'The nearest fishing zone is {{distance}} from {{landingCentre}}, towards {{direction}}'
+  }
+}

@@ -1,0 +1,78 @@
+import { IconButton } from '@components/Buttons/IconButton'
+import { AppText } from '@components/Elements/AppText'
+import { Icon } from '@components/Elements/Icon'
+import { Select } from '@components/Form/Select'
+import { SPACING } from '@constants/layout'
+import { useLastUpdatedText } from '@hooks/useLastUpdatedText'
+import { useRegionOptions } from '@hooks/useRegionOptions'
+import { useTimeFormat } from '@hooks/useTimeFormat'
+import { useViewedRegion } from '@hooks/useViewedRegion'
+import { useRouter } from 'expo-router'
+import ChevronDown from 'lucide-react-native/icons/chevron-down'
+import LifeBuoy from 'lucide-react-native/icons/life-buoy'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
+
+const MAX_LARGE_TITLE_LENGTH = 22
+
+type HomeHeaderProps = { currentTime: number; updatedAt: number | null; children: ReactNode }
+
+export function HomeHeader({ currentTime, updatedAt, children }: HomeHeaderProps): ReactNode {
+  const { t } = useTranslation()
+  const router = useRouter()
+  const { formatDate } = useTimeFormat()
+  const regionOptions = useRegionOptions()
+  const { regionId, landingCentre, selectRegion } = useViewedRegion()
+  const lastUpdatedText = useLastUpdatedText(updatedAt)
+  const title = `${landingCentre.name}, ${t(`regions.${regionId}`)}`
+
+  return (
+    <View style={styles.header}>
+      <Select
+        label={t('common.region')}
+        options={regionOptions}
+        value={regionId}
+        onChange={selectRegion}
+        style={styles.region}
+      >
+        <View style={styles.titleRow}>
+          <AppText
+            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'heading'}
+            isBold
+            color="onBrand"
+            maxFontSizeMultiplier={1.3}
+            style={styles.title}
+          >
+            {title}
+          </AppText>
+          <Icon icon={ChevronDown} color="onBrand" />
+        </View>
+        <AppText variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>
+          {[formatDate(currentTime), lastUpdatedText].filter(Boolean).join(' · ')}
+        </AppText>
+      </Select>
+      <IconButton
+        variant="onBrand"
+        icon={LifeBuoy}
+        color="dangerOnBrand"
+        label={t('home.help')}
+        onPress={() => router.navigate('/help')}
+      />
+      {children}
+    </View>
+  )
+}
+
+const styles = StyleSheet.create({
+  header: {
+    alignItems: 'flex-start',
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.sm
+  },
+  region: { flex: 1, justifyContent: 'center' },
+  title: { flexShrink: 1 },
+  titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs }
+})

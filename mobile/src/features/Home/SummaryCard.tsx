@@ -1,0 +1,20 @@
+import { AppText } from '@components/Elements/AppText'
+import { IconTile } from '@components/Elements/IconTile'
+import { ListRow } from '@components/Layout/ListRow'
+import { type Href, useRouter } from 'expo-router'
+import type { ComponentProps, ReactNode } from 'react'
+
+type SummaryCardProps = ComponentProps<typeof IconTile> & { href: Href; title: string; details: (string | null)[] }
+
+export function SummaryCard({ href, title, details, ...tileProps }: SummaryCardProps): ReactNode {
+  const router = useRouter()
+
+  return (
+    <ListRow variant="card" onPress={() => router.navigate(href)} leading={<IconTile {...tileProps} />}>
+      <AppText isBold>{title}</AppText>
+      <AppText variant="small" color="textMuted">
+        {details.filter(Boolean).join(' · ')}
+      </AppText>
+    </ListRow>
+  )
+}
