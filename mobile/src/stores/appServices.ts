@@ -1,13 +1,13 @@
 import { createApiClient } from '@infrastructure/api/apiClient'
 import type { DeviceDependencies } from '@infrastructure/DeviceDependencies'
 import type { KeyValueStorage } from '@infrastructure/storage/KeyValueStorage'
-import { createI18n } from '@locales/i18n'
+import { applyLanguage, createI18n } from '@locales/i18n'
 import type { AxiosInstance } from 'axios'
-import type { i18n } from 'i18next'
+import type { i18n as I18n } from 'i18next'
 import { createStore, type StoreApi } from 'zustand'
 
 import { createLocationStore, type LocationState } from './locationStore'
-import { createPreferencesStore, type Preferences } from './preferencesStore'
+import { createPreferencesStore, type Preferences, selectLanguage } from './preferencesStore'
 import { createSessionStore, type SessionState } from './sessionStore'
 
 export type AppServices = DeviceDependencies & {
@@ -15,7 +15,7 @@ export type AppServices = DeviceDependencies & {
   deviceStorage: KeyValueStorage
   /** For the routes that need no token. */
   publicApi: AxiosInstance
-  i18n: i18n
+  i18n: I18n
   connectivityStore: StoreApi<{ isOnline: boolean }>
   locationStore: StoreApi<LocationState>
   preferencesStore: StoreApi<Preferences>
@@ -28,14 +28,18 @@ export function createAppServices(dependencies: DeviceDependencies): AppServices
   const connectivityStore = createStore(() => ({ isOnline: true }))
   dependencies.watchConnectivity(isOnline => connectivityStore.setState({ isOnline }))
 
+  const preferencesStore = createPreferencesStore(deviceStorage)
+  const i18n = createI18n(selectLanguage(preferencesStore.getState()))
+  preferencesStore.subscribe(preferences => applyLanguage(i18n, selectLanguage(preferences)))
+
   return {
     ...dependencies,
     deviceStorage,
     publicApi: createApiClient(dependencies.apiUrl),
-    i18n: createI18n(),
+    i18n,
     connectivityStore,
     locationStore: createLocationStore(dependencies.locationService),
-    preferencesStore: createPreferencesStore(deviceStorage),
+    preferencesStore,
     sessionStore: createSessionStore(dependencies, deviceStorage)
   }
 }

@@ -1,11 +1,12 @@
 import { DAY_COLORS, NIGHT_COLORS } from '@constants/colors'
-import { TYPEFACES } from '@constants/typefaces'
+import { type Typeface, TYPEFACES } from '@constants/typefaces'
 import { AppearanceContext } from '@hooks/useAppearance'
 import { useAppServices } from '@hooks/useAppServices'
-import { useFonts } from 'expo-font'
+import { selectLanguage } from '@stores/preferencesStore'
+import { loadAsync as loadFonts } from 'expo-font'
 import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
-import { type ReactNode, useEffect } from 'react'
+import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
 import { useColorScheme } from 'react-native'
 import { useStore } from 'zustand'
@@ -16,16 +17,26 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const theme = useStore(preferencesStore, state => state.theme)
   const systemScheme = useColorScheme()
   const isNight = theme === 'system' ? systemScheme === 'dark' : theme === 'night'
-  const typeface = TYPEFACES.en
-  const [areFontsLoaded, fontError] = useFonts(typeface.assets)
-  // After a font error the system font is used.
-  const isReady = areFontsLoaded || fontError !== null
+  const language = useStore(preferencesStore, selectLanguage)
+  const [typeface, setTypeface] = useState<Typeface>()
 
   useEffect(() => {
-    if (isReady) hideSplashScreen()
-  }, [isReady])
+    let isLanguageCurrent = true
+    // When loading fails the system font is used.
+    void Promise.allSettled([loadFonts(TYPEFACES[language].assets)]).then(() => {
+      if (isLanguageCurrent) setTypeface(TYPEFACES[language])
+    })
 
-  if (!isReady) return null
+    return () => {
+      isLanguageCurrent = false
+    }
+  }, [language])
+
+  useEffect(() => {
+    if (typeface) hideSplashScreen()
+  }, [typeface])
+
+  if (!typeface) return null
 
   return (
     <I18nextProvider i18n={i18n}>

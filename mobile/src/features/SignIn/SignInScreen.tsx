@@ -7,6 +7,7 @@ import { Screen } from '@components/Layout/Screen'
 import { FailureNotice } from '@components/States/FailureNotice'
 import { Notice } from '@components/States/Notice'
 import { BUTTON_HEIGHT, SPACING } from '@constants/layout'
+import { LanguageButton } from '@features/Language/LanguageButton'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { createStyleHook } from '@hooks/useAppearance'
 import { useAppServices } from '@hooks/useAppServices'
@@ -45,6 +46,7 @@ export function SignInScreen(): ReactNode {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
+        <LanguageButton />
         <WelcomeBanner />
         <View style={[styles.form, { paddingBottom: insets.bottom + SPACING.xl }]}>
           <View>

@@ -14,6 +14,7 @@ export const common = {
   disclaimerFooter: 'Advice only. Follow official warnings and your own judgment.',
   turnOnLocation: 'Turn on',
   region: 'Region',
+  language: 'Language',
   advisoryTitle: 'Off {{landingCentre}}',
   failure: {
     unreachable: 'Could not reach Chakara. Check your signal and try again.',
