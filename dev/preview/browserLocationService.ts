@@ -27,7 +27,8 @@ export const browserLocationService: LocationService = {
       },
       () => {
         latestCoordinates = undefined
-      }
+      },
+      { maximumAge: Infinity }
     )
     // A browser reports changes only, whereas a GNSS receiver reports continuously.
     const interval = setInterval(reportPosition, 2 * SECOND_MS)

@@ -44,7 +44,7 @@ export function IconButton({
 }
 
 const useStyles = createStyleHook(colors => ({
-  floating: { backgroundColor: colors.surface, boxShadow: FLOATING_SHADOW },
+  floating: { backgroundColor: colors.surface, borderColor: colors.border, borderWidth: 1, boxShadow: FLOATING_SHADOW },
   onBrand: { backgroundColor: colors.brandRaised },
   plain: { alignItems: 'center', borderRadius: CORNER_RADIUS, justifyContent: 'center' }
 }))

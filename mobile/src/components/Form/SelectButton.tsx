@@ -40,6 +40,6 @@ const useStyles = createStyleHook(colors => ({
     paddingLeft: SPACING.md,
     paddingRight: SPACING.sm
   },
-  floating: { borderWidth: 0, boxShadow: FLOATING_SHADOW },
+  floating: { boxShadow: FLOATING_SHADOW },
   label: { flexShrink: 1 }
 }))

@@ -39,6 +39,8 @@ const useStyles = createStyleHook(colors => ({
   bar: {
     alignItems: 'center',
     backgroundColor: colors.inputFill,
+    borderBottomWidth: 1,
+    borderColor: colors.border,
     columnGap: SPACING.sm,
     flexDirection: 'row',
     flexWrap: 'wrap',
