@@ -32,7 +32,8 @@ const useStyles = createStyleHook(colors => ({
     flexDirection: 'row',
     gap: 6,
     maxWidth: '100%',
-    paddingHorizontal: SPACING.md
+    paddingHorizontal: SPACING.md,
+    paddingVertical: SPACING.xs
   },
   label: { flexShrink: 1 },
   selected: { backgroundColor: colors.text, borderColor: colors.text }
