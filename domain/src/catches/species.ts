@@ -72,3 +72,10 @@ const SPECIES_ID_BY_NORMALIZED_NAME = new Map(SPECIES_IDS.map(id => [normalizeSp
 export function findSpeciesId(name: string): SpeciesId | undefined {
   return SPECIES_ID_BY_NORMALIZED_NAME.get(normalizeSpeciesName(name))
 }
+
+/** Returns the English name of a listed species however it is spelt, and free text unchanged. */
+export function getCanonicalSpeciesName(name: string): string {
+  const speciesId = findSpeciesId(name)
+
+  return speciesId ? SPECIES_NAMES[speciesId] : name
+}

@@ -1,0 +1,1 @@
+export { EditCatchScreen as default } from '@features/CatchEditor/EditCatchScreen'

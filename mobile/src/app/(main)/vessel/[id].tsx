@@ -1,0 +1,1 @@
+export { EditVesselScreen as default } from '@features/VesselEditor/EditVesselScreen'

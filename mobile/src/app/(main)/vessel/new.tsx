@@ -1,0 +1,1 @@
+export { NewVesselScreen as default } from '@features/VesselEditor/NewVesselScreen'
