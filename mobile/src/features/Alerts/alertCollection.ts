@@ -23,7 +23,7 @@ export function cancelExpiredAlerts(services: AppServices, session: UserSession)
 
 async function showAlert(services: AppServices, session: UserSession, alert: Alert): Promise<void> {
   // The advisories are stored first, so that a later press works offline. A failed download must not delay a warning.
-  const advisories = (await refreshAdvisories(session, alert.region)) ?? []
+  const advisories = await refreshAdvisories(session, alert.region)
   const expiresAt = calculateAlertExpiry(alert, advisories, Date.now())
   const shownAlert = { id: alert.id, region: alert.region, url: buildAlertUrl(alert), expiresAt, isOpened: false }
   if (isExpired(shownAlert) || services.sessionStore.getState().session !== session) return

@@ -9,13 +9,16 @@ const ADVISORY_TYPE_BY_KIND: Record<AlertKind, AdvisoryType> = { pfz: 'pfz', hig
 
 const DEFAULT_LIFETIME_MS = DAY_MS
 
-/** Returns the latest `validTo` of the alert's advisories, or the default lifetime when none is in `advisories`. */
-export function calculateAlertExpiry(alert: Alert, advisories: readonly Advisory[], currentTime: number): number {
-  const expiryTimes = advisories
-    .filter(({ id }) => alert.advisoryIds.includes(id))
-    .map(({ validTo }) => toEpochMs(validTo))
+/**
+ * Returns the latest `validTo` of the alert's advisories, or 0 when all of them were withdrawn. `advisories` is the
+ * region's current list, or `null` when its download failed.
+ */
+export function calculateAlertExpiry(alert: Alert, advisories: Advisory[] | null, currentTime: number): number {
+  if (alert.kind === null || advisories === null) return currentTime + DEFAULT_LIFETIME_MS
 
-  return expiryTimes.length > 0 ? Math.max(...expiryTimes) : currentTime + DEFAULT_LIFETIME_MS
+  const alertAdvisories = advisories.filter(({ id }) => alert.advisoryIds.includes(id))
+
+  return Math.max(0, ...alertAdvisories.map(({ validTo }) => toEpochMs(validTo)))
 }
 
 export function buildAlertUrl({ kind, region, advisoryIds }: Alert): string {
