@@ -9,7 +9,7 @@ const TIDE_ATTRIBUTION = 'TICON-4, Hart-Davis, Dettmering and Seitz, 2025 (CC BY
 const CHART_ATTRIBUTION =
   '© OpenStreetMap contributors (ODbL). Places: GeoNames (CC BY 4.0). Depths: NOAA ETOPO5. Made with Natural Earth. Not for navigation.'
 const FONT_AND_ICON_ATTRIBUTION =
-  '© The Anek Project Authors, © The Noto Project Authors (SIL OFL 1.1). © Lucide Icons and Contributors (ISC), © Cole Bemis (MIT).'
+  '© The Anek Project Authors, © The Noto Project Authors (SIL OFL 1.1).\n© Lucide Icons and Contributors (ISC).\n© Cole Bemis (MIT).'
 
 export function DataCredits(): ReactNode {
   const { t } = useTranslation()

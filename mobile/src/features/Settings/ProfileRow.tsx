@@ -28,7 +28,7 @@ export function ProfileRow(): ReactNode {
       onPress={() => router.push('/settings/profile')}
       leading={
         <View style={styles.avatar}>
-          <AppText variant="heading" color="surface" maxFontSizeMultiplier={1} numberOfLines={1} adjustsFontSizeToFit>
+          <AppText variant="heading" color="onBrand" maxFontSizeMultiplier={1} numberOfLines={1} adjustsFontSizeToFit>
             {getInitials(displayName)}
           </AppText>
         </View>
@@ -45,7 +45,7 @@ export function ProfileRow(): ReactNode {
 const useStyles = createStyleHook(colors => ({
   avatar: {
     alignItems: 'center',
-    backgroundColor: colors.text,
+    backgroundColor: colors.brandRaised,
     borderRadius: CORNER_RADIUS,
     height: 44,
     justifyContent: 'center',

@@ -1,5 +1,6 @@
 import type { ProfileDetails } from '@chakara/domain/account/profile'
 import { Button } from '@components/Buttons/Button'
+import { AppText } from '@components/Elements/AppText'
 import { FormLayout } from '@components/Form/FormLayout'
 import { ActionBar } from '@components/Layout/ActionBar'
 import { Screen } from '@components/Layout/Screen'
@@ -42,6 +43,9 @@ export function ProfileScreen(): ReactNode {
         }
       >
         <ProfileFields form={form} />
+        <AppText variant="small" color="textMuted">
+          {t('settings.landingCentreHint')}
+        </AppText>
       </FormLayout>
     </Screen>
   )

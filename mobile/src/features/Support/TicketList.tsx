@@ -1,10 +1,12 @@
+import { AppText } from '@components/Elements/AppText'
+import { ListRow } from '@components/Layout/ListRow'
 import { Notice } from '@components/States/Notice'
 import { SkeletonBlock } from '@components/States/Skeleton'
+import { SPACING } from '@constants/layout'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
-import Inbox from 'lucide-react-native/icons/inbox'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { TicketRow } from './TicketRow'
 import type { TicketsResult } from './useTickets'
@@ -14,13 +16,17 @@ type TicketListProps = Pick<TicketsResult, 'tickets' | 'requestState'> & { onRet
 export function TicketList({ tickets, requestState, onRetry }: TicketListProps): ReactNode {
   const { t } = useTranslation()
 
-  if (tickets?.length === 0) return <Notice tone="neutral" icon={Inbox} message={t('support.noTickets')} />
+  if (tickets?.length === 0) return <AppText color="textMuted">{t('support.noTickets')}</AppText>
   if (tickets) return tickets.map(ticket => <TicketRow key={ticket.id} ticket={ticket} />)
   if (requestState === 'fetching') {
     return (
-      <View accessible role="progressbar" aria-label={t('common.loading')}>
-        <SkeletonBlock height={96} />
-      </View>
+      <ListRow variant="card" accessible role="progressbar" aria-label={t('common.loading')}>
+        <View style={styles.skeleton}>
+          <SkeletonBlock height={18} width="50%" />
+          <SkeletonBlock height={14} />
+          <SkeletonBlock height={14} width="30%" />
+        </View>
+      </ListRow>
     )
   }
 
@@ -28,3 +34,7 @@ export function TicketList({ tickets, requestState, onRetry }: TicketListProps):
 
   return <Notice tone="neutral" icon={CloudOff} message={t('support.ticketsUnavailable')} action={action} />
 }
+
+const styles = StyleSheet.create({
+  skeleton: { gap: SPACING.sm }
+})

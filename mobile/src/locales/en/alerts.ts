@@ -5,13 +5,13 @@ export const alerts = {
   regionCount_other: '{{count}} regions',
   denied: 'Notifications are off for Chakara, so you get no alerts.',
   openSettings: 'Turn on',
-  contentTitle: 'What you are told',
+  contentTitle: 'Alerts you get',
   contentText: 'Official warnings, high algal blooms and new fishing zones.',
   timingTitle: 'Alerts can come late',
   timingText:
     'They need a signal, and your phone decides when to check: every 15 minutes at best. Always open Chakara before you leave.',
   regions: 'Regions',
-  pending: 'Saved on phone. It is sent when Chakara can be reached.',
+  pending: 'Saved on phone. It takes effect when you have a signal.',
   channels: { warnings: 'Warnings', zones: 'Fishing zones' },
   notification: {
     pfz: {

@@ -1,5 +1,6 @@
 export const settings = {
   profile: 'Profile',
+  landingCentreHint: 'Distances and bearings to fishing zones are measured from your landing centre.',
   preferences: 'Preferences',
   units: 'Units',
   screen: 'Screen',
