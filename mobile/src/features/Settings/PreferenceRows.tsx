@@ -16,6 +16,7 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
 import { AlertsRow } from './AlertsRow'
+import { LanguageRow } from './LanguageRow'
 import { OptionRow } from './OptionRow'
 
 const THEME_ICONS = { system: Smartphone, day: Sun, night: Moon }
@@ -29,6 +30,7 @@ export function PreferenceRows(): ReactNode {
 
   return (
     <>
+      <LanguageRow />
       <OptionRow
         icon={Ruler}
         label={t('settings.units')}
