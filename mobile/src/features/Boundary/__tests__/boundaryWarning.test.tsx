@@ -67,7 +67,6 @@ describe('the boundary warning', () => {
   it("speaks English when the phone has no voice for the app's language", async () => {
     const app = await openSettingsAt(WATCH_POSITION)
     app.services.i18n.addResource('ta', 'translation', 'boundary.title.alarm', 'ஆபத்து')
-    app.services.i18n.options.fallbackLng = 'en'
     await act(() => app.services.i18n.changeLanguage('ta'))
 
     await moveThrough(app, [79.52])

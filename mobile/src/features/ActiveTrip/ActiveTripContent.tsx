@@ -1,0 +1,29 @@
+import type { Trip } from '@chakara/domain/records/trip'
+import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
+import { useKeepAwake } from 'expo-keep-awake'
+import { useIsFocused } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import { ActiveTripActions } from './ActiveTripActions'
+import { ActiveTripHeader } from './ActiveTripHeader'
+import { TripNavigation } from './TripNavigation'
+
+function WakeLock(): null {
+  useKeepAwake(undefined, { suppressDeactivateWarnings: true })
+
+  return null
+}
+
+export function ActiveTripContent({ trip }: { trip: Trip }): ReactNode {
+  const isFocused = useIsFocused()
+
+  return (
+    <>
+      {isFocused && <WakeLock />}
+      <ActiveTripHeader trip={trip} />
+      <TripNavigation trip={trip} />
+      <DisclaimerFooter />
+      <ActiveTripActions tripId={trip.id} />
+    </>
+  )
+}

@@ -1,0 +1,40 @@
+import type { Trip } from '@chakara/domain/records/trip'
+import { toEpochMs } from '@chakara/domain/time/ist'
+import { IconButton } from '@components/Buttons/IconButton'
+import { Badge } from '@components/Elements/Badge'
+import { ScreenHeader } from '@components/Layout/ScreenHeader'
+import { SPACING } from '@constants/layout'
+import { useCurrentTime } from '@hooks/useCurrentTime'
+import { useIsOnline } from '@hooks/useIsOnline'
+import { useTimeFormat } from '@hooks/useTimeFormat'
+import { useRouter } from 'expo-router'
+import ClipboardList from 'lucide-react-native/icons/clipboard-list'
+import CloudOff from 'lucide-react-native/icons/cloud-off'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+import { StyleSheet } from 'react-native'
+
+export function ActiveTripHeader({ trip }: { trip: Trip }): ReactNode {
+  const { t } = useTranslation()
+  const { formatDuration } = useTimeFormat()
+  const router = useRouter()
+  const currentTime = useCurrentTime()
+  const isOnline = useIsOnline()
+  const duration = trip.actualStart && formatDuration(currentTime - toEpochMs(trip.actualStart))
+
+  return (
+    <ScreenHeader title={trip.name} subtitle={duration ? t('activeTrip.atSeaFor', { duration }) : undefined}>
+      {!isOnline && <Badge tone="neutral" icon={CloudOff} label={t('common.offline')} />}
+      <IconButton
+        icon={ClipboardList}
+        label={t('trips.details')}
+        onPress={() => router.push(`/trip/${trip.id}`)}
+        style={styles.detailsButton}
+      />
+    </ScreenHeader>
+  )
+}
+
+const styles = StyleSheet.create({
+  detailsButton: { marginRight: -SPACING.sm }
+})
