@@ -1,0 +1,1 @@
+export { EditAdvisoryScreen as default } from '@features/EditorConsole/Form/EditAdvisoryScreen'

@@ -1,0 +1,1 @@
+export { EditorConsoleScreen as default } from '@features/EditorConsole/List/EditorConsoleScreen'

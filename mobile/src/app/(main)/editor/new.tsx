@@ -1,0 +1,1 @@
+export { NewAdvisoryScreen as default } from '@features/EditorConsole/Form/NewAdvisoryScreen'
