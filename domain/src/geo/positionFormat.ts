@@ -2,23 +2,24 @@ import type { Position } from './position'
 
 const MILLIMINUTES_PER_DEGREE = 60_000
 
-function formatDegreesAndMinutes(value: number, degreeDigitCount: number): string {
+function formatAngle(value: number, degreeDigitCount: number, positiveLetter: string, negativeLetter: string): string {
   // Rounding before the split carries 59.9996 minutes into the next degree.
   const milliminutes = Math.round(Math.abs(value) * MILLIMINUTES_PER_DEGREE)
   const degrees = Math.floor(milliminutes / MILLIMINUTES_PER_DEGREE)
   const minutes = (milliminutes % MILLIMINUTES_PER_DEGREE) / 1000
+  const letter = value < 0 && milliminutes > 0 ? negativeLetter : positiveLetter
 
-  return `${String(degrees).padStart(degreeDigitCount, '0')}° ${minutes.toFixed(3).padStart(6, '0')}′`
+  return `${String(degrees).padStart(degreeDigitCount, '0')}° ${minutes.toFixed(3).padStart(6, '0')}′ ${letter}`
 }
 
 /** Returns degrees and decimal minutes, such as "09° 17.000′ N". */
 export function formatLatitude(lat: number): string {
-  return `${formatDegreesAndMinutes(lat, 2)} ${lat < 0 ? 'S' : 'N'}`
+  return formatAngle(lat, 2, 'N', 'S')
 }
 
 /** Returns degrees and decimal minutes, such as "079° 18.000′ E". */
 export function formatLongitude(lon: number): string {
-  return `${formatDegreesAndMinutes(lon, 3)} ${lon < 0 ? 'W' : 'E'}`
+  return formatAngle(lon, 3, 'E', 'W')
 }
 
 export function formatPosition({ lat, lon }: Position): string {

@@ -10,7 +10,7 @@ export function convertToLatinDigits(text: string): string {
   return text.replace(INDIC_DIGIT_PATTERN, digit => String((digit.charCodeAt(0) % 16) - 6))
 }
 
-const DECIMAL_PATTERN = /^[-+]?(\d+\.?\d*|\.\d+)$/
+const DECIMAL_PATTERN = /^[-+]?(\d+(\.\d*)?|\.\d+)$/
 const AMBIGUOUS_COMMA_PATTERN = /^[-+]?[1-9]\d{0,2},\d{3}$/
 const GROUPED_DIGITS_PATTERN = /^[-+]?[1-9]\d{0,2}(,\d{2,3})*,\d{3}(\.\d*)?$/
 

@@ -38,7 +38,7 @@ export const syncRequestSchema = z.object({
 export type SyncRequest = z.infer<typeof syncRequestSchema>
 
 /** The phone translates `code` and `field`. `message` is technical English. */
-export const rejectionSchema = z.object({
+const rejectionSchema = z.object({
   code: z.enum(['too_small', 'too_big', 'invalid_value']),
   field: z.string(),
   message: z.string()
@@ -55,7 +55,7 @@ export type MutationResult = z.infer<typeof mutationResultSchema>
 export const syncResponseSchema = z.object({
   /** One for each mutation, in the same order. */
   results: z.array(mutationResultSchema),
-  changes: z.array(mutationSchema),
+  changes: z.array(changeSchema),
   cursor: cursorSchema,
   hasMore: z.boolean(),
   /** Identifies the user's latest write transaction, and is `null` before the first. */

@@ -18,14 +18,19 @@ export function createTextSchema(minLength: number, maxLength: number): z.ZodStr
     .refine(isStorableText, 'must not contain NUL or an unpaired surrogate')
 }
 
+const yearRangeCheck = z.refine<string>(text => text >= '1970' && text < '2200', {
+  error: 'year must be from 1970 to 2199',
+  abort: true
+})
+
 /** An ISO 8601 time with a zone, normalised to UTC with milliseconds so that string order equals time order. */
 export const timestampSchema = z.iso
   .datetime({ offset: true })
-  .refine(text => text >= '1970' && text < '2200', 'year must be from 1970 to 2199')
   .transform(text => new Date(text).toISOString())
+  .check(yearRangeCheck)
 
 /** A calendar date as YYYY-MM-DD. */
-export const dateSchema = z.iso.date().refine(text => text >= '1970' && text < '2200', 'year must be from 1970 to 2199')
+export const dateSchema = z.iso.date().check(yearRangeCheck)
 
 /** Lower case, as PostgreSQL returns it. */
 export const uuidSchema = z.guid().toLowerCase()
