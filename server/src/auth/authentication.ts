@@ -6,7 +6,7 @@ import { HttpError } from '../http/HttpError'
 import { createTokenCodec, type TokenClaims } from './accessToken'
 import { findSessionRole, isUserDeleted } from './queries'
 
-export type Session = TokenClaims & { role: Role }
+type Session = TokenClaims & { role: Role }
 
 export function createUnauthenticatedError(): HttpError {
   return new HttpError(401, 'unauthenticated', 'Authorization header must contain the Bearer token of an open session')

@@ -18,6 +18,7 @@ export function createSmtpEmailSender(smtpUrl: string, fromAddress: string): Ema
     url: smtpUrl,
     requireTLS: !isLoopback,
     ignoreTLS: isLoopback,
+    dnsTimeout: SMTP_TIMEOUT_MS,
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS

@@ -1,5 +1,6 @@
 import { createHmac, randomInt } from 'node:crypto'
 
+import type { LanguageCode } from '@chakara/domain/account/languages'
 import {
   RESEND_INTERVAL_SECONDS,
   SIGN_IN_CODE_LENGTH,
@@ -13,8 +14,8 @@ import { createRateLimit } from '../http/rateLimit'
 import { consumeCodeAttempt, deleteMatchingCode, upsertSignInCode } from './queries'
 import { buildSignInEmail } from './signInEmail'
 
-export type SignInCodes = {
-  sendCode: (request: { email: string; clientIp: string }) => Promise<void>
+type SignInCodes = {
+  sendCode: (request: { email: string; language: LanguageCode; clientIp: string }) => Promise<void>
   /** Throws an `HttpError` unless `code` is the unexpired, unused code of `email`. */
   verifyCode: (request: { email: string; code: string; clientIp: string }) => Promise<void>
 }
@@ -42,27 +43,30 @@ export function createSignInCodes(dependencies: AppDependencies): SignInCodes {
   }
 
   return {
-    async sendCode({ email, clientIp }) {
+    async sendCode({ email, language, clientIp }) {
       const emailKey = calculateHmac(email)
       await ipLimit.consume(calculateHmac(clientIp))
       await resendLimit.consume(emailKey)
       await codeLimit.consume(emailKey).catch(async (error: unknown) => {
         // `resend_too_soon` tells the client that a code was sent in the last 60 s, which is not the case here.
-        await resendLimit.refund(emailKey)
+        await resendLimit.reset(emailKey)
         throw error
       })
 
       const code = generateCode()
-      const expiresAt = getCurrentTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS
-      await upsertSignInCode(pool, email, calculateHmac(`${email}:${code}`), expiresAt)
       try {
-        await emailSender.send(buildSignInEmail(email, code))
+        await emailSender.send(buildSignInEmail(email, code, language))
       } catch (error) {
-        // SMTP error messages quote the recipient, so only the error code is logged.
-        logger.error({ code: (error as NodeJS.ErrnoException).code }, 'Sending the sign-in e-mail failed')
-        await Promise.all([resendLimit.refund(emailKey), codeLimit.refund(emailKey)])
+        // SMTP error messages quote the recipient, so only the error code and the reply code are logged.
+        const { code: errorCode, responseCode } = error as { code?: string; responseCode?: number }
+        logger.error({ errorCode, responseCode }, 'Sending the sign-in e-mail failed')
+        await Promise.all([resendLimit.reset(emailKey), codeLimit.refund(emailKey)])
         throw new HttpError(503, 'email_unavailable', 'The SMTP server did not accept the sign-in e-mail')
       }
+
+      // The code is stored after the send, so that a failed resend leaves the previous code valid.
+      const expiresAt = getCurrentTime() + SIGN_IN_CODE_LIFETIME_MINUTES * MINUTE_MS
+      await upsertSignInCode(pool, email, calculateHmac(`${email}:${code}`), expiresAt)
     },
 
     async verifyCode({ email, code, clientIp }) {

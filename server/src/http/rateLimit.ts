@@ -5,11 +5,13 @@ import { RateLimiterPostgres, RateLimiterRes } from 'rate-limiter-flexible'
 import type { Queryable } from '../database/pool'
 import { HttpError } from './HttpError'
 
-export type RateLimit = {
+type RateLimit = {
   /** Counts one event for `key`, and throws an `HttpError` with status 429 when the limit is exceeded. */
   consume: (key: string) => Promise<void>
   /** Reverts one `consume`. */
   refund: (key: string) => Promise<void>
+  /** Reverts every `consume` for `key`, including those that exceeded the limit. */
+  reset: (key: string) => Promise<void>
 }
 
 /** `errorCode` is also the prefix of the keys in `rate_limits`, so it must be unique. */
@@ -43,6 +45,9 @@ export function createRateLimit(pool: Pool, { errorCode, maxCount, windowMs }: R
     },
     async refund(key) {
       await limiter.reward(key)
+    },
+    async reset(key) {
+      await limiter.delete(key)
     }
   }
 }

@@ -18,6 +18,24 @@ describe('POST /auth/request-code', () => {
     expect(server.emailSender.getLatestCode(email)).toMatch(/^\d{6}$/)
   })
 
+  it.each([
+    ['hi', 'Devanagari'],
+    ['gu', 'Gujarati'],
+    ['mr', 'Devanagari'],
+    ['kn', 'Kannada'],
+    ['ml', 'Malayalam'],
+    ['ta', 'Tamil'],
+    ['te', 'Telugu'],
+    ['or', 'Oriya'],
+    ['bn', 'Bengali']
+  ])('sends the code for the language %s in the %s script', async (language, script) => {
+    const { api, emailSender } = await startTestServer(database)
+
+    await api.post('/auth/request-code').send({ email, language })
+
+    expect(emailSender.sentEmails[0].text).toMatch(new RegExp(`^\\p{Script=${script}}.*: \\d{6}\\n`, 'u'))
+  })
+
   it('stores an HMAC instead of the code', async () => {
     const server = await startTestServer(database)
 
@@ -92,5 +110,27 @@ describe('POST /auth/request-code', () => {
     await postCodeRequest(server).expect(503)
 
     expect((await postCodeRequest(server)).status).toBe(204)
+  })
+
+  it('accepts an immediate retry when a second request arrived during the failed send', async () => {
+    const server = await startTestServer(database)
+    vi.spyOn(server.emailSender, 'send').mockImplementationOnce(async () => {
+      await postCodeRequest(server)
+      throw new Error('SMTP timeout')
+    })
+    await postCodeRequest(server).expect(503)
+
+    expect((await postCodeRequest(server)).status).toBe(204)
+  })
+
+  it('keeps the previous code valid after a failed resend', async () => {
+    const server = await startTestServer(database)
+    const code = await server.requestCode(email)
+    await resetRateLimit(database, 'resend_too_soon')
+    vi.spyOn(server.emailSender, 'send').mockRejectedValue(new Error('SMTP timeout'))
+
+    await postCodeRequest(server).expect(503)
+
+    expect((await server.api.post('/auth/verify').send({ email, code })).status).toBe(200)
   })
 })
