@@ -1,3 +1,5 @@
+import { SECOND_MS } from '@chakara/domain/time/durations'
+
 import { createPostgresPushSender } from './alerts/postgresPushSender'
 import type { AppDependencies } from './AppDependencies'
 import { createSmtpEmailSender } from './auth/emailSender'
@@ -11,12 +13,15 @@ import { exitWithError } from './OperatorError'
 import { startPruning } from './pruning'
 import { createOpenMeteoProvider } from './weather/openMeteoProvider'
 
+// A request to a stalled database must get its 503 within the phone's request timeout.
+const STATEMENT_TIMEOUT_MS = 5 * SECOND_MS
+
 function createProductionDependencies(configuration: ServerConfiguration): AppDependencies {
   const logger = createLogger('info')
   const getCurrentTime = Date.now
 
   return {
-    pool: createPool(configuration.DATABASE_URL, logger),
+    pool: createPool(configuration.DATABASE_URL, logger, STATEMENT_TIMEOUT_MS),
     emailSender: createSmtpEmailSender(configuration.SMTP_URL, configuration.MAIL_FROM),
     forecastProvider: createOpenMeteoProvider({
       weatherApiUrl: configuration.WEATHER_API_URL,

@@ -78,6 +78,17 @@ describe('shutdown', () => {
     expect((await exitResult).exitCode).toBe(0)
   })
 
+  it('exits when PostgreSQL does not respond', async () => {
+    const proxy = await startDatabaseProxy(database)
+    const server = await startProductionServer(proxy)
+    await server.signInByEmail(email)
+    proxy.startStall()
+
+    server.childProcess.kill('SIGTERM')
+
+    expect((await server.exitResult).exitCode).toBe(0)
+  })
+
   it('completes a keep-alive request in progress before it exits', async () => {
     const server = await startProductionServer(database)
     const user = await server.signInByEmail(email)

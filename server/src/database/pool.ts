@@ -7,6 +7,9 @@ import { OperatorError } from '../OperatorError'
 /** A pool, or a client inside a transaction. */
 export type Queryable = Pick<Pool, 'query'>
 
+const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS
+const DEFAULT_STATEMENT_TIMEOUT_MS = 30 * SECOND_MS
+
 const { DATE, TIMESTAMPTZ } = pg.types.builtins
 const parseTimestamp: (text: string) => Date = pg.types.getTypeParser(TIMESTAMPTZ)
 
@@ -15,15 +18,22 @@ const types = new pg.TypeOverrides()
 types.setTypeParser(TIMESTAMPTZ, (text: string) => parseTimestamp(text).toISOString())
 types.setTypeParser(DATE, (text: string) => text)
 
-export function createPool(databaseUrl: string, logger: Logger): Pool {
+export function createPool(
+  databaseUrl: string,
+  logger: Logger,
+  statementTimeoutMs: number = DEFAULT_STATEMENT_TIMEOUT_MS
+): Pool {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
-    connectionTimeoutMillis: 5 * SECOND_MS,
-    statement_timeout: 30 * SECOND_MS,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: statementTimeoutMs,
     // The client enforces this timeout, so it also ends a query whose server no longer responds.
-    query_timeout: 35 * SECOND_MS,
-    idle_in_transaction_session_timeout: 30 * SECOND_MS,
+    query_timeout: statementTimeoutMs + 2 * SECOND_MS,
+    // Releases the locks of a transaction whose client is no longer reachable.
+    idle_in_transaction_session_timeout: statementTimeoutMs,
     keepAlive: true,
+    // A stalled server never confirms that a connection is closed, which would keep the process alive after shutdown.
+    allowExitOnIdle: true,
     types
   })
 
@@ -37,7 +47,7 @@ export function createPool(databaseUrl: string, logger: Logger): Pool {
 
 /** Throws an `OperatorError` that names the address, without the password, when no connection can be opened. */
 export async function checkDatabaseConnection(databaseUrl: string): Promise<void> {
-  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: 5 * SECOND_MS })
+  const client = new pg.Client({ connectionString: databaseUrl, connectionTimeoutMillis: CONNECTION_TIMEOUT_MS })
   try {
     await client.connect()
     await client.end()

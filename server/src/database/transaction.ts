@@ -1,5 +1,7 @@
 import type { Pool, PoolClient } from 'pg'
 
+import { isDatabaseOutageError } from './outageErrors'
+
 /** Commits when `callback` resolves and rolls back when it rejects. */
 export async function runTransaction<Result>(
   pool: Pool,
@@ -14,9 +16,13 @@ export async function runTransaction<Result>(
 
     return result
   } catch (error) {
-    await client.query('ROLLBACK').catch(() => {
-      isConnectionBroken = true
-    })
+    // ROLLBACK on a stalled connection would wait for a second timeout. Closing the connection also rolls back.
+    isConnectionBroken = isDatabaseOutageError(error as Error)
+    if (!isConnectionBroken) {
+      await client.query('ROLLBACK').catch(() => {
+        isConnectionBroken = true
+      })
+    }
     throw error
   } finally {
     client.release(isConnectionBroken)

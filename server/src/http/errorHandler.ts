@@ -3,7 +3,7 @@ import type { ErrorRequestHandler } from 'express'
 import type { Logger } from 'pino'
 import { ZodError } from 'zod'
 
-import { isDatabaseConnectionError } from '../database/connectionErrors'
+import { isDatabaseOutageError } from '../database/outageErrors'
 import { HttpError } from './HttpError'
 
 /** Express and its body parser set `status` on the errors that a request causes, and `limit` on status 413. */
@@ -19,7 +19,7 @@ function toHttpError(error: MiddlewareError): HttpError {
   if (error.status === 413) return new HttpError(413, 'body_too_large', `Request body exceeds ${error.limit} bytes`)
   if (error.status && error.status < 500) return new HttpError(error.status, 'invalid_request', error.message)
   if (CONFLICT_ERROR_CODES.has(error.code)) return new HttpError(409, 'conflict', 'Concurrent write conflict; retry')
-  if (isDatabaseConnectionError(error)) return new HttpError(503, 'database_unavailable', 'PostgreSQL is unavailable')
+  if (isDatabaseOutageError(error)) return new HttpError(503, 'database_unavailable', 'PostgreSQL is unavailable')
 
   return new HttpError(500, 'internal_error', 'Internal server error')
 }

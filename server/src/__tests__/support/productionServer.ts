@@ -15,13 +15,14 @@ export const POLL_OPTIONS = { timeout: 40_000 }
 
 async function startSmtpServer() {
   const messages = []
+  let isStalled = false
   const smtpServer = new SMTPServer({
     authOptional: true,
     disabledCommands: ['STARTTLS'],
     disableReverseLookup: true,
     async onData(stream, _session, callback) {
       messages.push(await text(stream))
-      callback()
+      if (!isStalled) callback()
     }
   })
   const tcpServer = smtpServer.listen(0, '127.0.0.1')
@@ -29,7 +30,18 @@ async function startSmtpServer() {
   const stopServer = () => new Promise(resolve => smtpServer.close(resolve))
   onTestFinished(stopServer)
 
-  return { url: `smtp://127.0.0.1:${tcpServer.address().port}`, messages, stopServer }
+  return {
+    url: `smtp://127.0.0.1:${tcpServer.address().port}`,
+    messages,
+    stopServer,
+    /** Keeps receiving messages, but never replies to them. */
+    startStall() {
+      isStalled = true
+    },
+    endStall() {
+      isStalled = false
+    }
+  }
 }
 
 /** Runs the production entry as a child process, with local SMTP and forecast servers, until the current test ends. */
@@ -81,5 +93,5 @@ export async function startProductionServer(database) {
     return { code, accessToken, api: supertest.agent(url).auth(accessToken, { type: 'bearer' }) }
   }
 
-  return { ...server, port, api, signInByEmail }
+  return { ...server, port, url, api, signInByEmail }
 }
