@@ -3,7 +3,7 @@ import { type DestinationStream, type Logger, pino } from 'pino'
 type SerializedError = { type: string; message: string; code?: unknown; stack?: string }
 
 /** Copies named properties only: PostgreSQL errors carry row values in `detail` and `where`. */
-export function serializeError(error: Error & { code?: unknown }): SerializedError {
+function serializeError(error: Error & { code?: unknown }): SerializedError {
   return { type: error.name, message: error.message, code: error.code, stack: error.stack }
 }
 

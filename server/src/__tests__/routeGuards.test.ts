@@ -1,21 +1,9 @@
 import { describe, expect, it } from 'vitest'
 
-import { createApp } from '../createApp'
-import { setUpTestDatabase, startTestServer, TEST_TOKEN_SECRET } from './support/testServer'
+import { ALL_ROUTES } from './support/routeList'
+import { setUpTestDatabase, startTestServer } from './support/testServer'
 
 const database = setUpTestDatabase()
-
-/** Returns "METHOD /path" for each route of `router` and of its nested routers. */
-function listRoutes(router) {
-  return router.stack.flatMap(({ route, handle }) => {
-    if (route) return Object.keys(route.methods).map(method => `${method.toUpperCase()} ${route.path}`)
-
-    return handle.stack ? listRoutes(handle) : []
-  })
-}
-
-// This app receives no request, so it needs no working dependencies.
-const allRoutes = listRoutes(createApp({ pool: {}, tokenSecret: TEST_TOKEN_SECRET }).router)
 
 // A new route is tested as an editor route until it is added to one of these two lists.
 const publicRoutes = ['GET /health', 'POST /auth/request-code', 'POST /auth/verify']
@@ -41,11 +29,11 @@ const fisherRoutes = [
   'POST /diagnostics'
 ]
 
-const authenticatedRoutes = allRoutes.filter(route => !publicRoutes.includes(route))
+const authenticatedRoutes = ALL_ROUTES.filter(route => !publicRoutes.includes(route))
 // This includes GET /advisories, which is an editor route when it has no `region` parameter.
 const editorRoutes = authenticatedRoutes.filter(route => !fisherRoutes.includes(route))
 const bodilessRoutes = ['POST /auth/refresh', 'POST /auth/sign-out']
-const routesWithBody = allRoutes.filter(route => /^(POST|PUT) /.test(route) && !bodilessRoutes.includes(route))
+const routesWithBody = ALL_ROUTES.filter(route => /^(POST|PUT) /.test(route) && !bodilessRoutes.includes(route))
 
 function buildRequest(api, route) {
   const [method, path] = route.split(' ')
@@ -59,7 +47,7 @@ async function createApiClient(role) {
 
 describe('route list', () => {
   it('contains every public route and fisher route', () => {
-    expect(allRoutes).toEqual(expect.arrayContaining([...publicRoutes, ...fisherRoutes]))
+    expect(ALL_ROUTES).toEqual(expect.arrayContaining([...publicRoutes, ...fisherRoutes]))
   })
 })
 
@@ -98,6 +86,16 @@ describe.each(routesWithBody)('body of %s', route => {
       .send(body)
 
     expect([response.status, response.body.error.code]).toEqual([expectedStatus, expectedCode])
+  })
+})
+
+describe('JSON body with another content type', () => {
+  it('is rejected with the name of the required header', async () => {
+    const { api } = await startTestServer(database)
+
+    const response = await api.post('/auth/request-code').type('form').send('{"email":"fisher@example.com"}')
+
+    expect(response.body.error.message).toBe('Request must have a body with Content-Type: application/json')
   })
 })
 

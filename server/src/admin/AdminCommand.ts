@@ -1,6 +1,6 @@
 import type { Pool } from 'pg'
 
-export type CommandContext = { pool: Pool; databaseUrl: string; currentTime: number }
+type CommandContext = { pool: Pool; databaseUrl: string; currentTime: number }
 
 export type AdminCommand = {
   name: string

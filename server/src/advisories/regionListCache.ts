@@ -14,7 +14,7 @@ type RegionList = { gzipBody: Buffer; etag: string }
 /** `expiresAt` is the last time at which every advisory in the list is within its retention period. */
 type CacheEntry = RegionList & { version: string | null; builtAt: number; expiresAt: number }
 
-export type RegionListCache = { getList: (region: RegionId, currentTime: number) => Promise<RegionList> }
+type RegionListCache = { getList: (region: RegionId, currentTime: number) => Promise<RegionList> }
 
 /** Holds one entry per region, and checks it against the region's version in PostgreSQL on every read. */
 export function createRegionListCache(pool: Pool): RegionListCache {

@@ -5,12 +5,14 @@ import type { Logger } from 'pino'
 export function createRequestLogger(logger: Logger): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now()
-    response.once('finish', () => {
+    response.once('close', () => {
+      const { method, route } = request
       const durationMs = Math.round(performance.now() - startTime)
-      logger.info(
-        { method: request.method, route: request.route?.path, status: response.statusCode, durationMs },
-        'Request completed'
-      )
+      if (response.writableFinished) {
+        logger.info({ method, route: route?.path, status: response.statusCode, durationMs }, 'Request completed')
+      } else {
+        logger.info({ method, route: route?.path, durationMs }, 'Request aborted')
+      }
     })
     next()
   }

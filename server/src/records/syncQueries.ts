@@ -9,7 +9,7 @@ import type { UserTransaction } from './userTransaction'
 const FOREIGN_KEY_VIOLATION = '23503'
 
 export type SyncCounter = { lastChangeNumber: number; checkpointId: string | null }
-export type ChangeRow = RecordRow & { collection: Collection; changeNumber: number }
+type ChangeRow = RecordRow & { collection: Collection; changeNumber: number }
 
 // pg returns bigint as a string and float8 as a number, which is exact up to 2^53.
 

@@ -21,7 +21,7 @@ const MAX_MISSES_PER_HOUR = 60
 
 const compressWithGzip = promisify(gzip)
 
-export type ForecastCache = {
+type ForecastCache = {
   /** Returns the `Forecast` of `cell` as gzip-compressed JSON. A provider fetch counts against the limit of `userId`. */
   getGzipBody: (cell: Position, userId: string) => Promise<Buffer>
 }

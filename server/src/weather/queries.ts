@@ -4,7 +4,7 @@ import { type Forecast, FORECAST_DAY_COUNT } from '@chakara/domain/weather/forec
 
 import type { Queryable } from '../database/pool'
 
-export type CachedForecast = { gzipBody: Buffer; isExpired: boolean }
+type CachedForecast = { gzipBody: Buffer; isExpired: boolean }
 
 export async function findCachedForecast(
   database: Queryable,
