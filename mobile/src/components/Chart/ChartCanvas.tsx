@@ -6,7 +6,7 @@ import type { UnitSystem } from '@chakara/domain/numbers/units'
 import { MIN_TOUCH_SIZE, SPACING } from '@constants/layout'
 import { useAppearance } from '@hooks/useAppearance'
 import { useAppServices } from '@hooks/useAppServices'
-import { buildAdvisoryOverlay, buildCurrentOverlay } from '@infrastructure/chart/advisoryOverlays'
+import { buildAdvisoryOverlay, buildCurrentOverlay, isDrawnAsArrowOnly } from '@infrastructure/chart/advisoryOverlays'
 import { getKmPerDp } from '@infrastructure/chart/camera'
 import {
   type BearingLine,
@@ -73,6 +73,7 @@ export function ChartCanvas(props: ChartCanvasProps): ReactNode {
   const viewport = { width: props.size.width, height: props.size.height, topInset: props.topInset ?? 0, bottomInset }
   const { targetCamera, visibleCamera, setVisibleCamera } = useChartCamera(props, viewport)
   const kmPerDp = getKmPerDp(visibleCamera)
+  const isArrowSelected = advisories.filter(isDrawnAsArrowOnly).some(({ id }) => id === props.selectedAdvisoryId)
 
   return (
     <>
@@ -82,7 +83,7 @@ export function ChartCanvas(props: ChartCanvasProps): ReactNode {
           buildAdvisoryOverlay(colors, advisories, props.selectedAdvisoryId, props.expiredAdvisoryId),
           buildCurrentOverlay(colors, advisories, visibleCamera.zoom),
           buildRouteOverlay(colors, routes, props.draftGeometry),
-          buildBearingOverlay(colors, props.bearingLine),
+          buildBearingOverlay(colors, props.bearingLine, !isArrowSelected),
           buildMarkerOverlay(colors, props.markedPosition),
           buildWaypointOverlay(colors, waypoints),
           buildBoatOverlay(colors, props.boatPosition)
@@ -95,7 +96,12 @@ export function ChartCanvas(props: ChartCanvasProps): ReactNode {
       />
       <View style={[styles.legend, { bottom: bottomInset + SPACING.xs }]}>
         {scaleUnits && <ScaleBar kmPerDp={kmPerDp} units={scaleUnits} />}
-        <AppText variant="caption" color="chartLabel" allowFontScaling={false} style={styles.attribution}>
+        <AppText
+          variant="caption"
+          color="chartLabel"
+          allowFontScaling={false}
+          style={[styles.attribution, { backgroundColor: colors.chartShelf }]}
+        >
           {t('chart.attribution')}
         </AppText>
       </View>
@@ -104,6 +110,13 @@ export function ChartCanvas(props: ChartCanvasProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  attribution: { fontSize: 11 },
+  attribution: {
+    alignSelf: 'flex-start',
+    borderRadius: 2,
+    fontSize: 11,
+    marginLeft: -3,
+    opacity: 0.9,
+    paddingHorizontal: 3
+  },
   legend: { gap: 2, left: SPACING.lg, maxWidth: '75%', pointerEvents: 'none', position: 'absolute' }
 })

@@ -13,6 +13,7 @@ import { useViewedRegion } from '@hooks/useViewedRegion'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import { type ReactNode, useEffectEvent, useLayoutEffect } from 'react'
 import { useTranslation } from 'react-i18next'
+import { StyleSheet, View } from 'react-native'
 
 import { categoryParameterSchema } from './advisoryCategories'
 import { AdvisoryList } from './AdvisoryList'
@@ -47,7 +48,9 @@ export function AdvisoriesScreen(): ReactNode {
   return (
     <Screen>
       <ScreenHeader title={t('advisories.title')} subtitle={subtitle}>
-        <SelectButton label={t('common.region')} options={regionOptions} value={regionId} onChange={changeRegion} />
+        <View style={styles.regionPicker}>
+          <SelectButton label={t('common.region')} options={regionOptions} value={regionId} onChange={changeRegion} />
+        </View>
       </ScreenHeader>
       <StaleDataBar requestState={result.requestState} updatedAt={updatedAt} />
       <CategoryChips
@@ -71,3 +74,7 @@ export function AdvisoriesScreen(): ReactNode {
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  regionPicker: { maxWidth: '45%' }
+})

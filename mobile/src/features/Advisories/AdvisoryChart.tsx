@@ -4,8 +4,7 @@ import { IconButton } from '@components/Buttons/IconButton'
 import { Chart } from '@components/Chart/Chart'
 import { SPACING } from '@constants/layout'
 import { useViewedRegion } from '@hooks/useViewedRegion'
-import { padPosition } from '@infrastructure/chart/camera'
-import type { BearingLine } from '@infrastructure/chart/navigationOverlays'
+import { type BearingLine, listBearingPositions } from '@infrastructure/chart/navigationOverlays'
 import { useRouter } from 'expo-router'
 import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import type { ReactNode } from 'react'
@@ -13,8 +12,6 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
 
 export const ADVISORY_CHART_HEIGHT = 190
-
-const DESTINATION_MARGIN_KM = 8
 
 type AdvisoryChartProps = {
   advisory: Advisory
@@ -27,6 +24,9 @@ export function AdvisoryChart({ advisory, state, drawnAdvisories, bearingLine }:
   const { t } = useTranslation()
   const router = useRouter()
   const { nearbyRegionIds, selectRegion } = useViewedRegion()
+  const { origin, destination } = bearingLine
+  // The button takes the right-hand corner in which the bearing line does not end.
+  const isSlopePositive = (destination.lat - origin.lat) * (destination.lon - origin.lon) > 0
 
   function openMap(): void {
     if (!nearbyRegionIds.includes(advisory.region)) selectRegion(advisory.region)
@@ -37,13 +37,13 @@ export function AdvisoryChart({ advisory, state, drawnAdvisories, bearingLine }:
     <Chart
       height={ADVISORY_CHART_HEIGHT}
       isInteractive={false}
-      focusPositions={[bearingLine.origin, ...padPosition(bearingLine.destination, DESTINATION_MARGIN_KM)]}
+      focusPositions={listBearingPositions(bearingLine)}
       focusKey={`${advisory.id}:${advisory.updatedAt}`}
       advisories={drawnAdvisories}
       selectedAdvisoryId={advisory.id}
       expiredAdvisoryId={state === 'expired' ? advisory.id : undefined}
       bearingLine={bearingLine}
-      markedPosition={bearingLine.origin}
+      markedPosition={origin}
     >
       {state === 'active' && (
         <IconButton
@@ -51,7 +51,7 @@ export function AdvisoryChart({ advisory, state, drawnAdvisories, bearingLine }:
           icon={Maximize2}
           label={t('advisories.detail.showOnMap')}
           onPress={openMap}
-          style={styles.button}
+          style={[styles.button, isSlopePositive ? styles.bottom : styles.top]}
         />
       )}
     </Chart>
@@ -59,5 +59,7 @@ export function AdvisoryChart({ advisory, state, drawnAdvisories, bearingLine }:
 }
 
 const styles = StyleSheet.create({
-  button: { position: 'absolute', right: SPACING.md, top: SPACING.md }
+  bottom: { bottom: SPACING.md },
+  button: { position: 'absolute', right: SPACING.md },
+  top: { top: SPACING.md }
 })

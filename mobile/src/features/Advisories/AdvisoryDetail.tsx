@@ -15,6 +15,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { ScrollView } from 'react-native'
 
+import { AdvisoryBanner } from './AdvisoryBanner'
 import { AdvisoryChart } from './AdvisoryChart'
 import { AdvisoryDescription } from './AdvisoryDescription'
 import { AdvisoryMetadata } from './AdvisoryMetadata'
@@ -51,6 +52,7 @@ export function AdvisoryDetail({ advisory, result }: { advisory: Advisory; resul
             bearingLine={{ origin, destination: course.position }}
           />
         )}
+        {!course && <AdvisoryBanner type={advisory.type} isExpired={state === 'expired'} />}
         <AdvisoryDescription advisory={advisory} origin={origin} course={course} state={state} />
         <AdvisoryMetadata advisory={advisory} origin={origin} state={state} />
       </ScrollView>

@@ -17,6 +17,7 @@ import { StyleSheet, View } from 'react-native'
 import { buildAdvisoryHref } from './advisoryRoutes'
 import { formatAdvisorySummary } from './advisorySummary'
 import { AdvisoryTile } from './AdvisoryTile'
+import { joinFacts } from './factText'
 import { formatValidity } from './validityText'
 
 /** Opens Advisory detail. The list that contains the row names the origin of `course`. */
@@ -38,6 +39,7 @@ export function AdvisoryRow({ advisory, course }: { advisory: Advisory; course?:
   const title = formatAdvisoryTitle(t, advisory)
   const summary = formatAdvisorySummary(t, format, advisory)
   const validity = formatValidity(t, advisory, currentTime)
+  const regionName = advisory.geometry === null && t(`regions.${advisory.region}`)
   const details = isCourseHeadline
     ? [title, summary]
     : [summary ?? t(`common.advisoryType.${advisory.type}`), distance?.text, direction?.text]
@@ -61,7 +63,7 @@ export function AdvisoryRow({ advisory, course }: { advisory: Advisory; course?:
             </AppText>
           )}
           <AppText variant="small" color="textMuted">
-            {[...details, state === 'active' && validity].filter(Boolean).join(' · ')}
+            {joinFacts([...details, regionName, state === 'active' && validity])}
           </AppText>
         </View>
         {state !== 'active' && <Badge label={validity} tone={isExpired ? 'neutral' : 'primary'} />}

@@ -50,6 +50,7 @@ export function AdvisorySheet({ onHeightChange, onClose, ...locatedAdvisory }: A
     >
       <BottomSheetScrollView>
         <View
+          key={advisory.id}
           style={styles.content}
           onLayout={({ nativeEvent }) => onHeightChange(Math.min(nativeEvent.layout.height + HANDLE_HEIGHT, maxHeight))}
         >

@@ -4,6 +4,7 @@ import { ADVISORY_TONES } from '@constants/advisoryTones'
 import { TONES } from '@constants/colors'
 import { SPACING } from '@constants/layout'
 import { formatCoverage } from '@features/Advisories/coverageText'
+import { joinFacts } from '@features/Advisories/factText'
 import type { LocatedAdvisory } from '@features/Advisories/LocatedAdvisory'
 import { formatValidity } from '@features/Advisories/validityText'
 import { useAppearance } from '@hooks/useAppearance'
@@ -25,7 +26,7 @@ export function AdvisorySheetHeader(props: LocatedAdvisory & { onClose: () => vo
     <View style={styles.header}>
       <View style={styles.texts}>
         <AppText variant="small" color="textMuted">
-          {[t(`common.advisoryType.${advisory.type}`), validity, advisory.sourceAgency].join(' · ')}
+          {joinFacts([t(`common.advisoryType.${advisory.type}`), validity, advisory.sourceAgency])}
         </AppText>
         <View style={styles.titleRow}>
           <View style={styles.title}>

@@ -4,11 +4,12 @@ import { ListRow } from '@components/Layout/ListRow'
 import { SectionHeading } from '@components/Layout/SectionHeading'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
 import { SPACING } from '@constants/layout'
+import { BoundaryCoverageNotice } from '@features/Boundary/BoundaryCoverageNotice'
 import { useProfile } from '@hooks/useProfile'
 import { useViewedRegion } from '@hooks/useViewedRegion'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 import { Swatch, type SwatchProps } from './Swatch'
 import type { MapLayer, MapLayers } from './useMapLayers'
@@ -19,7 +20,7 @@ type LegendEntry = SwatchProps & { label: string; description?: string }
 export function LayerSheet({ layers, onClose }: { layers: MapLayers; onClose: () => void }): ReactNode {
   const { t } = useTranslation()
   const { recordKeeping } = useProfile()
-  const { landingCentre } = useViewedRegion()
+  const { regionId, landingCentre } = useViewedRegion()
 
   const switchEntries: (LegendEntry & { layer: MapLayer })[] = [
     { layer: 'pfz', shape: 'zone', color: 'pfz', label: t('advisories.category.pfz') },
@@ -65,13 +66,16 @@ export function LayerSheet({ layers, onClose }: { layers: MapLayers; onClose: ()
           )}
         </ListRow>
       ))}
-      <AppText variant="caption" color="textMuted" style={styles.attribution}>
-        {t('map.layers.attribution')}
-      </AppText>
+      <View style={styles.footer}>
+        <BoundaryCoverageNotice regionId={regionId} />
+        <AppText variant="caption" color="textMuted">
+          {t('map.layers.attribution')}
+        </AppText>
+      </View>
     </ModalSheet>
   )
 }
 
 const styles = StyleSheet.create({
-  attribution: { padding: SPACING.lg }
+  footer: { gap: SPACING.md, padding: SPACING.lg }
 })

@@ -24,6 +24,8 @@ export function LocateControl({ livePosition, isPending, bottomInset, onPress }:
   const { t } = useTranslation()
   const { formatAge } = useTimeFormat()
   const currentTime = useCurrentTime()
+  // Above an open sheet a permanent notice would cover most of the chart.
+  const isNoticeVisible = isPending || (state === 'lost' && bottomInset === 0)
 
   function renderNotice(): ReactNode {
     switch (state) {
@@ -44,7 +46,7 @@ export function LocateControl({ livePosition, isPending, bottomInset, onPress }:
 
   return (
     <View style={[styles.control, { bottom: bottomInset + SPACING.md }]}>
-      {(isPending || state === 'lost') && <FloatingCard>{renderNotice()}</FloatingCard>}
+      {isNoticeVisible && <FloatingCard>{renderNotice()}</FloatingCard>}
       <IconButton
         variant="floating"
         icon={STATE_ICONS[state]}

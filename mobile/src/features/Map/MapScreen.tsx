@@ -10,6 +10,7 @@ import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useLivePosition } from '@hooks/useLivePosition'
 import { useProfile } from '@hooks/useProfile'
 import { useViewedRegion } from '@hooks/useViewedRegion'
+import { listBearingPositions } from '@infrastructure/chart/navigationOverlays'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import { type ReactNode, useState } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -37,7 +38,7 @@ export function MapScreen(): ReactNode {
   const livePosition = useLivePosition()
   const locateRequest = useLocateRequest(livePosition)
   const layers = useMapLayers()
-  const [sheetHeight, setSheetHeight] = useState(0)
+  const [sheetLayout, setSheetLayout] = useState({ advisoryId: '', height: 0 })
 
   const { hiddenLayers } = layers
   const advisories = result.advisories.filter(
@@ -46,15 +47,17 @@ export function MapScreen(): ReactNode {
   )
   const selectedAdvisory = advisories.find(({ id }) => id === advisoryId)
   const course = selectedAdvisory?.geometry ? calculateCourseToGeometry(landingCentre, selectedAdvisory.geometry) : null
-  const bottomInset = course ? sheetHeight : 0
+  const bearingLine = course && { origin: landingCentre, destination: course.position }
+  const bottomInset = course ? sheetLayout.height : 0
   const zones = listActiveZones(result.advisories, landingCentre, currentTime)
 
   const overviewKey = `${landingCentre.lat}:${landingCentre.lon}:${result.receivedAt !== null}:${zones.length > 0}`
   const focus = useLatestFocus(
     { focusKey: overviewKey, focusPositions: listOverviewPositions(landingCentre, zones) },
-    course && {
-      focusKey: `${overviewKey}:${advisoryId}:${sheetHeight > 0}`,
-      focusPositions: [landingCentre, course.position],
+    bearingLine && {
+      // The line is fitted again once the sheet of this advisory has been measured.
+      focusKey: `${overviewKey}:${advisoryId}:${sheetLayout.advisoryId}`,
+      focusPositions: listBearingPositions(bearingLine),
       isZoomPreserved: true
     },
     locateRequest.focus
@@ -77,7 +80,7 @@ export function MapScreen(): ReactNode {
         bottomInset={bottomInset}
         advisories={advisories}
         selectedAdvisoryId={selectedAdvisory?.id}
-        bearingLine={course && { origin: landingCentre, destination: course.position }}
+        bearingLine={bearingLine}
         routes={hiddenLayers.includes('routes') ? [] : routes}
         markedPosition={landingCentre}
         boatPosition={livePosition.state === 'live' && !hiddenLayers.includes('position') ? livePosition.reading : null}
@@ -96,7 +99,7 @@ export function MapScreen(): ReactNode {
             advisory={selectedAdvisory}
             origin={landingCentre}
             course={course}
-            onHeightChange={setSheetHeight}
+            onHeightChange={height => setSheetLayout({ advisoryId: selectedAdvisory.id, height })}
             onClose={() => selectAdvisory(undefined)}
           />
         )}

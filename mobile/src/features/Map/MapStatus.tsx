@@ -6,6 +6,7 @@ import { SPACING } from '@constants/layout'
 import { isAdvisoryCounted } from '@features/Advisories/advisoryCategories'
 import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
 import { buildAdvisoryHref } from '@features/Advisories/advisoryRoutes'
+import { joinFacts } from '@features/Advisories/factText'
 import { useDataAge } from '@features/Advisories/useDataAge'
 import { useEmptyExplanation } from '@features/Advisories/useEmptyExplanation'
 import { formatValidity } from '@features/Advisories/validityText'
@@ -50,7 +51,7 @@ export function MapStatus({ result, regionId }: { result: AdvisoriesResult; regi
           <Notice
             tone="danger"
             icon={ADVISORY_ICONS.warning}
-            message={`${warning.title} · ${formatValidity(t, warning, currentTime)}`}
+            message={joinFacts([warning.title, formatValidity(t, warning, currentTime)])}
             action={{ label: t('map.details'), onPress: () => router.push(buildAdvisoryHref(warning)) }}
           />
         </FloatingCard>

@@ -25,7 +25,7 @@ const ARROW_HALF_LENGTH_DP = 13
 const ARROWHEAD_LENGTH_DP = 8
 const ARROWHEAD_ANGLE_DEG = 140
 
-function isDrawnAsArrowOnly({ type, geometry, currentDirDeg }: Advisory): boolean {
+export function isDrawnAsArrowOnly({ type, geometry, currentDirDeg }: Advisory): boolean {
   return type === 'current' && geometry?.type === 'Point' && currentDirDeg !== null
 }
 

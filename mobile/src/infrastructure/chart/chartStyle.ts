@@ -73,8 +73,10 @@ function buildLabelLayers(colors: Palette): LayerSpecification[] {
         'symbol-sort-key': ['get', 'rank'],
         'text-field': ['get', 'name'],
         'text-font': [CHART_FONT],
-        'text-padding': 12,
-        'text-size': ['step', ['get', 'rank'], 14, 3, 12]
+        'text-padding': 6,
+        'text-radial-offset': 1.2,
+        'text-size': ['step', ['get', 'rank'], 14, 3, 12],
+        'text-variable-anchor': ['center', 'bottom', 'top', 'left', 'right']
       },
       paint: { 'text-color': colors.chartLabel, 'text-halo-color': colors.chartLand, 'text-halo-width': 1.2 }
     }

@@ -2,6 +2,7 @@ import type { Geometry } from '@chakara/domain/geo/geometry'
 import type { Position } from '@chakara/domain/geo/position'
 import type { Palette } from '@constants/colors'
 
+import { padPosition } from './camera'
 import { CHART_FONT } from './chartStyle'
 import {
   buildFeature,
@@ -15,6 +16,13 @@ import {
 } from './overlay'
 
 export type BearingLine = { origin: Position; destination: Position }
+
+const BEARING_MARGIN_KM = 7
+
+/** Returns focus positions that show the line with the surroundings of both ends. */
+export function listBearingPositions({ origin, destination }: BearingLine): Position[] {
+  return [origin, destination].flatMap(position => padPosition(position, BEARING_MARGIN_KM))
+}
 
 export function buildRouteOverlay(
   colors: Palette,
@@ -63,8 +71,13 @@ export function buildWaypointOverlay(colors: Palette, waypoints: readonly Positi
   ])
 }
 
-export function buildBearingOverlay(colors: Palette, line: BearingLine | null | undefined): ChartOverlay {
-  const features = line ? [buildLineFeature([line.origin, line.destination]), buildPointFeature(line.destination)] : []
+export function buildBearingOverlay(
+  colors: Palette,
+  line: BearingLine | null | undefined,
+  isDestinationMarked: boolean
+): ChartOverlay {
+  const features = line ? [buildLineFeature([line.origin, line.destination])] : []
+  if (line && isDestinationMarked) features.push(buildPointFeature(line.destination))
 
   return buildOverlay('bearing', features, [
     { id: 'line', type: 'line', paint: { 'line-color': colors.text, 'line-dasharray': [2, 2], 'line-width': 1.6 } },
@@ -93,6 +106,13 @@ export function buildMarkerOverlay(colors: Palette, position: Position | null | 
         'circle-stroke-color': colors.text,
         'circle-stroke-width': 3
       }
+    },
+    // Only symbols take part in label placement, so a transparent one moves a town's name off the marker.
+    {
+      id: 'collision-box',
+      type: 'symbol',
+      layout: { 'text-field': 'O', 'text-font': [CHART_FONT], 'text-padding': 0, 'text-size': 10 },
+      paint: { 'text-opacity': 0 }
     }
   ])
 }

@@ -63,7 +63,7 @@ export const advisories = {
     currentDirection: 'Flows towards',
     nearestPoint: 'Nearest point, for your GPS',
     position: 'Position, for your GPS',
-    fromBoat: 'From where you are',
+    fromBoat: 'From you',
     boatInside: 'You are inside this area',
     standardBody: {
       Point: 'Fish are likely to gather around this point.',

@@ -30,6 +30,13 @@ describe('Advisories', () => {
     expect(getButton(/Off Mangaluru/)).toBeVisible()
   })
 
+  it('names the region of a warning that has no geometry', async () => {
+    const warning = buildAdvisory({ type: 'warning', region: 'south-tamil-nadu', geometry: null, title: 'High waves' })
+    await renderApp('/advisories?type=warning', { advisories: [warning] })
+
+    expect(getButton(/High waves/)).toHaveTextContent(/Official warning · South Tamil Nadu/)
+  })
+
   it('lists an upcoming zone without counting it', async () => {
     await renderApp('/advisories', { advisories: [buildAdvisory({ validFrom: '2027-01-08T16:00+05:30' })] })
 
