@@ -4,7 +4,7 @@ import type { RegionId } from '../regions/regions'
 import { toEpochMs } from '../time/ist'
 import type { TideStation } from './tide'
 
-export const MAX_STATION_DISTANCE_KM = 150
+const MAX_STATION_DISTANCE_KM = 150
 
 /** `regionId` is set when location is denied, and then replaces the distance limit. */
 export type StationSearch = { origin: Position; regionId: RegionId | null }

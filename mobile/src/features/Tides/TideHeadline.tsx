@@ -41,7 +41,7 @@ export function TideHeadline({ day, state, currentTime }: TideHeadlineProps): Re
   const range = day.hasGap ? null : findHeightRange(day.curve.flat())
 
   return (
-    <View accessible style={styles.headline}>
+    <View accessible style={[styles.headline, styles.date]}>
       <AppText variant="heading">{formatDate(getIstDayStart(day.date))}</AppText>
       {range && (
         <AppText variant="small" color="textMuted">
@@ -53,7 +53,8 @@ export function TideHeadline({ day, state, currentTime }: TideHeadlineProps): Re
 }
 
 const styles = StyleSheet.create({
-  headline: { marginBottom: SPACING.sm, marginHorizontal: SPACING.lg, marginTop: SPACING.md, minHeight: 48 },
+  date: { justifyContent: 'center' },
+  headline: { marginHorizontal: SPACING.lg, marginVertical: SPACING.sm, minHeight: 58 },
   present: { alignItems: 'center', columnGap: SPACING.md, flexDirection: 'row', flexWrap: 'wrap' },
   trend: { alignItems: 'flex-start', gap: 2, maxWidth: '100%' }
 })

@@ -12,7 +12,7 @@ import { useRefreshControl } from '@hooks/useRefreshControl'
 import { useViewedRegion } from '@hooks/useViewedRegion'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
-import { ScrollView } from 'react-native'
+import { ScrollView, StyleSheet } from 'react-native'
 
 import { StationPicker } from './StationPicker'
 import { TideNote } from './TideNote'
@@ -34,46 +34,42 @@ export function TidesScreen(): ReactNode {
   const lastUpdatedText = useLastUpdatedText(receivedAt)
   // In these states, StaleDataBar shows the age.
   const isStale = requestState === 'offline' || requestState === 'failed'
-
-  const header = (
-    <>
-      <LocationPrompt message={t('tides.locationDenied', { region: t(`regions.${regionId}`) })} isFullWidth />
-      {receivedAt !== null && <StaleDataBar requestState={requestState} updatedAt={receivedAt} />}
-      {notes.map(note => (
-        <TideNote key={note.id} note={note} />
-      ))}
-      <StationPicker tides={tides} onSelect={setSelectedStationId} />
-    </>
-  )
+  const subtitle = [station?.source, !isStale && lastUpdatedText].filter(Boolean).join(' · ')
+  const isChoiceNeeded = !station && tides.selectableStations.length > 0
 
   return (
     <Screen>
-      <ScreenHeader title={t('tides.title')} subtitle={isStale ? undefined : lastUpdatedText} />
-      {status === 'ready' && station ? (
-        <ScrollView refreshControl={refreshControl}>
-          {header}
-          <TideTable station={station} events={events} currentTime={currentTime} />
-        </ScrollView>
-      ) : (
-        header
-      )}
-      {status === 'loading' && (
-        <SkeletonList rowCount={4}>
-          <SkeletonBlock height={54} />
-          <SkeletonBlock height={44} width="55%" />
-          <SkeletonBlock height={176} />
-        </SkeletonList>
-      )}
-      {status !== 'ready' && status !== 'loading' && (
-        <EmptyState
-          icon={UNAVAILABLE_ICONS[status]}
-          title={t(`tides.unavailable.${status}.title`)}
-          message={t(`tides.unavailable.${status}.message`)}
-        >
-          <RetryButton onRetry={refresh} />
-        </EmptyState>
-      )}
+      <ScreenHeader title={t('tides.title')} subtitle={subtitle || undefined} />
+      {receivedAt !== null && <StaleDataBar requestState={requestState} updatedAt={receivedAt} />}
+      <ScrollView contentContainerStyle={styles.content} refreshControl={refreshControl}>
+        <LocationPrompt message={t('tides.locationDenied', { region: t(`regions.${regionId}`) })} isFullWidth />
+        {notes.map(note => (
+          <TideNote key={note.id} note={note} />
+        ))}
+        <StationPicker tides={tides} onSelect={setSelectedStationId} />
+        {status === 'ready' && station && <TideTable station={station} events={events} currentTime={currentTime} />}
+        {status === 'loading' && (
+          <SkeletonList rowCount={4}>
+            <SkeletonBlock height={54} />
+            <SkeletonBlock height={44} width="55%" />
+            <SkeletonBlock height={176} />
+          </SkeletonList>
+        )}
+        {status !== 'ready' && status !== 'loading' && (
+          <EmptyState
+            icon={UNAVAILABLE_ICONS[status]}
+            title={t(`tides.unavailable.${status}.title`)}
+            message={t(`tides.unavailable.${status}.message`)}
+          >
+            {!isChoiceNeeded && <RetryButton onRetry={refresh} />}
+          </EmptyState>
+        )}
+      </ScrollView>
       <DisclaimerFooter />
     </Screen>
   )
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1 }
+})

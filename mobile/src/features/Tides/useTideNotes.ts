@@ -6,10 +6,11 @@ import { useViewedRegion } from '@hooks/useViewedRegion'
 
 type TideNotesResult = { notes: Advisory[]; refreshNotes: () => Promise<unknown> }
 
-/** Returns the active tide notes of the viewed region and of the station's region, which can differ near a border. */
+/** Returns the active tide notes of the station's region and, for a station across its border, of the viewed one. */
 export function useTideNotes(stationRegionId: RegionId, currentTime: number): TideNotesResult {
-  const { regionId } = useViewedRegion()
-  const { advisories, refresh } = useAdvisories([...new Set([stationRegionId, regionId])])
+  const { regionId, nearbyRegionIds } = useViewedRegion()
+  const isAcrossBorder = stationRegionId !== regionId && nearbyRegionIds.includes(stationRegionId)
+  const { advisories, refresh } = useAdvisories(isAcrossBorder ? [stationRegionId, regionId] : [stationRegionId])
 
   return {
     notes: advisories.filter(advisory => advisory.type === 'tide_note' && isAdvisoryActive(advisory, currentTime)),

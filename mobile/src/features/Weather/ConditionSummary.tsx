@@ -10,19 +10,16 @@ import { WindValue } from './WindValue'
 
 const NO_BREAK_SPACE = '\u00A0'
 
-/** The wind and its badges, then `children`, then the other values. Every line wraps. */
-export function ConditionSummary({
-  conditions,
-  children
-}: {
-  conditions: WeatherConditions
-  children?: ReactNode
-}): ReactNode {
+type ConditionSummaryProps = { conditions: WeatherConditions; leading?: ReactNode; children?: ReactNode }
+
+/** A line of `leading`, the wind and its badges, then `children`, then the other values. Every line wraps. */
+export function ConditionSummary({ conditions, leading, children }: ConditionSummaryProps): ReactNode {
   const values = useWeatherFormat().listSecondaryValues(conditions)
 
   return (
     <View style={styles.summary}>
       <View style={styles.headline}>
+        {leading}
         <WindValue conditions={conditions} hasUnit style={styles.wind} />
         <ConditionBadges conditions={conditions} />
       </View>
@@ -35,7 +32,7 @@ export function ConditionSummary({
 }
 
 const styles = StyleSheet.create({
-  headline: { alignItems: 'center', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.xs },
-  summary: { flexBasis: 170, flexGrow: 1, gap: SPACING.xs },
+  headline: { alignItems: 'center', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap', rowGap: SPACING.xs },
+  summary: { flex: 1, gap: SPACING.xs },
   wind: { flexGrow: 1, flexWrap: 'wrap', maxWidth: '100%' }
 })

@@ -19,7 +19,7 @@ export type PeriodListProps = {
 type ForecastListProps<Item> = Pick<PeriodListProps, 'refresh' | 'children'> & {
   ref: Ref<FlashListRef<Item>>
   items: Item[]
-  renderItem: (item: Item) => ReactElement
+  renderItem: (item: Item, index: number) => ReactElement
   stickyIndices?: number[]
   footer?: ReactElement
 }
@@ -37,9 +37,11 @@ export function ForecastList<Item extends { type: string; key: string }>(props: 
       {isHeaderFixed && header}
       <View style={styles.list}>
         <FlashList
+          // FlashList misplaces its sticky heading when a header is added to a mounted list.
+          key={String(isHeaderFixed)}
           ref={ref}
           data={items}
-          renderItem={({ item }) => renderItem(item)}
+          renderItem={({ item, index }) => renderItem(item, index)}
           keyExtractor={item => item.key}
           getItemType={item => item.type}
           stickyHeaderIndices={stickyIndices}

@@ -41,9 +41,9 @@ export function HourDetails({ hour }: { hour: HourlyForecast }): ReactNode {
     { label: t('weather.field.gusts'), text: formatSpeed(hour.gustSpeedMps).text },
     { label: t('weather.field.wavePeriod'), text: wavePeriod.text },
     { label: t('weather.field.seaTemperature'), text: formatTemperature(hour.seaTemperatureC, 1) },
-    { label: t('weather.field.sky'), text: formatSymbol(hour.symbol) },
+    { label: t('weather.field.temperature'), text: formatTemperature(hour.temperatureC, 0) },
     { label: t('weather.field.swell'), text: formatMetres(hour.swellHeightM, 1).text },
-    { label: t('weather.field.temperature'), text: formatTemperature(hour.temperatureC, 0) }
+    { label: t('weather.field.sky'), text: formatSymbol(hour.symbol) }
   ]
 
   return (

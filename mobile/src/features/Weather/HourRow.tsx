@@ -30,6 +30,12 @@ export function HourRow({ hour, position, isExpanded, isSelected, onPress }: Hou
   const { describeConditions } = useWeatherFormat()
   const isTableLayout = useIsTableLayout()
   const timeText = formatIstTime(hour.time)
+  const timeCell = (
+    <View style={[styles.time, isTableLayout && columnStyles.time]}>
+      <AppText>{timeText}</AppText>
+      <WeatherSymbolIcon symbol={hour.symbol} time={hour.time} position={position} size={22} />
+    </View>
+  )
 
   return (
     <View style={[styles.container, isStrongWind(hour.windSpeedMps) && styles.strongWind]}>
@@ -38,13 +44,10 @@ export function HourRow({ hour, position, isExpanded, isSelected, onPress }: Hou
         aria-expanded={isExpanded}
         aria-selected={isSelected}
         onPress={onPress}
-        style={[styles.row, !isTableLayout && styles.wrappingRow]}
+        style={styles.row}
       >
-        <View style={[styles.time, isTableLayout && columnStyles.time]}>
-          <AppText>{timeText}</AppText>
-          <WeatherSymbolIcon symbol={hour.symbol} time={hour.time} position={position} size={22} />
-        </View>
-        {isTableLayout ? <HourColumns hour={hour} /> : <ConditionSummary conditions={hour} />}
+        {isTableLayout && timeCell}
+        {isTableLayout ? <HourColumns hour={hour} /> : <ConditionSummary conditions={hour} leading={timeCell} />}
       </Touchable>
       {isExpanded && <HourDetails hour={hour} />}
       {isSelected && <View style={styles.selectionMarker} />}
@@ -57,6 +60,5 @@ const useStyles = createStyleHook(colors => ({
   row: { alignItems: 'center', flexDirection: 'row', paddingHorizontal: SPACING.lg, paddingVertical: 6 },
   selectionMarker: { backgroundColor: colors.text, bottom: 0, left: 0, position: 'absolute', top: 0, width: 5 },
   strongWind: { backgroundColor: colors.cautionTint },
-  time: { alignItems: 'center', flexDirection: 'row', gap: 7 },
-  wrappingRow: { columnGap: SPACING.md, flexWrap: 'wrap' }
+  time: { alignItems: 'center', flexDirection: 'row', gap: 5 }
 }))

@@ -1,24 +1,22 @@
 import { listRemainingHours } from '@chakara/domain/weather/forecastHours'
 import { Notice } from '@components/States/Notice'
-import type { FlashListRef } from '@shopify/flash-list'
 import CalendarX from 'lucide-react-native/icons/calendar-x'
-import { type ReactElement, type ReactNode, useRef, useState } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ForecastList, type PeriodListProps } from './ForecastList'
 import { HourHeading } from './HourHeading'
 import { buildHourItems, type HourItem } from './hourItems'
 import { HourRow } from './HourRow'
-import { useExpandedKeys } from './useExpandedKeys'
+import { useExpandableList } from './useExpandableList'
 import { LISTED_HOUR_COUNT, WindChart } from './WindChart'
 
 export function HourlyList({ forecast, currentTime, refresh, children }: PeriodListProps): ReactNode {
   const { t } = useTranslation()
-  const listRef = useRef<FlashListRef<HourItem>>(null)
   const [selectedTime, setSelectedTime] = useState<string | null>(null)
-  const { expandedKeys, toggleKey } = useExpandedKeys()
   const hours = listRemainingHours(forecast.series.hourly, currentTime).slice(0, LISTED_HOUR_COUNT)
   const items = buildHourItems(hours)
+  const { listRef, expandedKeys, toggleItem } = useExpandableList<HourItem>()
 
   function scrollToHour(time: string): void {
     setSelectedTime(time)
@@ -27,7 +25,8 @@ export function HourlyList({ forecast, currentTime, refresh, children }: PeriodL
     void listRef.current?.scrollToIndex({ index, viewOffset: -stickyHeadingHeight, animated: true })
   }
 
-  function renderItem({ type, key, hour }: HourItem): ReactElement {
+  function renderItem(item: HourItem, index: number): ReactElement {
+    const { type, key, hour } = item
     if (type === 'heading') return <HourHeading time={hour.time} currentTime={currentTime} />
 
     return (
@@ -36,7 +35,7 @@ export function HourlyList({ forecast, currentTime, refresh, children }: PeriodL
         position={forecast}
         isExpanded={expandedKeys.includes(key)}
         isSelected={key === selectedTime}
-        onPress={() => toggleKey(key)}
+        onPress={() => toggleItem(item, index)}
       />
     )
   }

@@ -1,5 +1,6 @@
 import { listActiveZones } from '@chakara/domain/advisories/proximity'
 import { OptionSheet, type SheetOption } from '@components/Sheets/OptionSheet'
+import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
 import { useAdvisories } from '@hooks/useAdvisories'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useLocationAccess } from '@hooks/useLocationAccess'
@@ -7,7 +8,6 @@ import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { useViewedRegion } from '@hooks/useViewedRegion'
 import { formatAdvisoryTitle } from '@locales/advisoryTitle'
 import Anchor from 'lucide-react-native/icons/anchor'
-import Fish from 'lucide-react-native/icons/fish'
 import LocateFixed from 'lucide-react-native/icons/locate-fixed'
 import Waves from 'lucide-react-native/icons/waves-horizontal'
 import type { ReactNode } from 'react'
@@ -42,7 +42,7 @@ export function LocationSheet({ selectedId, onSelect, onClose }: LocationSheetPr
         bearing: formatDirection(course.bearingDeg).text,
         place: landingCentre.name
       }),
-      icon: Fish
+      icon: ADVISORY_ICONS.pfz
     }))
   ]
 

@@ -43,30 +43,30 @@ export function WeatherContent({
           isFullWidth
         />
       )}
-      {forecast && <StaleDataBar requestState={requestState} updatedAt={forecast.fetchedAt} />}
     </>
   )
 
-  if (!forecast || listRemainingHours(forecast.series.hourly, currentTime).length === 0) {
-    return (
-      <>
-        {notices}
-        <ForecastUnavailable result={result} onChooseLocation={onChooseLocation} />
-      </>
-    )
-  }
-
   return (
-    <ForecastView forecast={forecast} currentTime={currentTime} refresh={refresh}>
-      {notices}
-      {offsetKm !== null && (
-        <Notice
-          tone="primary"
-          icon={MapPinned}
-          message={t('weather.location.offset', { distance: formatDistance(offsetKm).text })}
-          isFullWidth
-        />
+    <>
+      {forecast && <StaleDataBar requestState={requestState} updatedAt={forecast.fetchedAt} />}
+      {forecast && listRemainingHours(forecast.series.hourly, currentTime).length > 0 ? (
+        <ForecastView forecast={forecast} currentTime={currentTime} refresh={refresh}>
+          {notices}
+          {offsetKm !== null && (
+            <Notice
+              tone="primary"
+              icon={MapPinned}
+              message={t('weather.location.offset', { distance: formatDistance(offsetKm).text })}
+              isFullWidth
+            />
+          )}
+        </ForecastView>
+      ) : (
+        <>
+          {notices}
+          <ForecastUnavailable result={result} onChooseLocation={onChooseLocation} />
+        </>
       )}
-    </ForecastView>
+    </>
   )
 }

@@ -39,6 +39,8 @@ export function WindBars({ hours, selectedTime, width, hourWidth }: WindBarsProp
           </Fragment>
         )
       })}
+      {/* Grey marks the hours after the forecast's end, which would otherwise look calm. */}
+      <Rect x={hours.length * hourWidth} width={width} height={HEIGHT} fill={colors.inputFill} />
       <Line x2={width} y1={thresholdY} y2={thresholdY} stroke={colors.caution} strokeDasharray={THRESHOLD_DASHES} />
     </Svg>
   )

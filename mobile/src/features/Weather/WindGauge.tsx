@@ -34,5 +34,5 @@ export function WindGauge({
 
 const useStyles = createStyleHook(colors => ({
   bar: { height: '100%', position: 'absolute' },
-  track: { backgroundColor: colors.inputFill, borderRadius: 1, height: 6, marginBottom: 2, overflow: 'hidden' }
+  track: { backgroundColor: colors.inputFill, borderRadius: 1, flex: 1, height: 6, overflow: 'hidden' }
 }))

@@ -9,7 +9,7 @@ import { createStoredQuery, readStoredResponse, type ResponseCache, type StoredQ
 import { evictResponses, listStoredKeys } from './responseEviction'
 
 /** One forecast occupies about 50 kB. */
-export const MAX_STORED_FORECAST_COUNT = 60
+const MAX_STORED_FORECAST_COUNT = 60
 
 const KEY_PREFIX = 'forecast:'
 

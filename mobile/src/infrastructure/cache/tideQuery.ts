@@ -9,7 +9,7 @@ import { createStoredQuery, type ResponseCache, type StoredQuery, type StoredRes
 import { evictResponses, listStoredKeys } from './responseEviction'
 
 /** The events of one station occupy about 27 kB. */
-export const MAX_STORED_STATION_COUNT = 30
+const MAX_STORED_STATION_COUNT = 30
 
 // The curve needs the day before the first and the day after the last, and a response stays in use for one more day.
 const REQUESTED_DAY_COUNT = 1 + OFFLINE_TIDE_DAY_COUNT + 3

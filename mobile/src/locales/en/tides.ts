@@ -4,7 +4,7 @@ export const tides = {
   trend: { rising: 'Rising', falling: 'Falling' },
   countdown: { high: 'High tide in {{duration}}', low: 'Low tide in {{duration}}' },
   range: '{{height}} between lowest and highest',
-  gap: 'Some tides are missing from the table. The height is not known for all of this day.',
+  gap: 'Some tides are missing from the table. The curve leaves those hours out.',
   noEvents: 'The table has no tides for this day.',
   curveDescription: 'Tide curve for {{date}}, between {{lowest}} and {{highest}}.',
   sunrise: 'Sunrise {{time}}',
