@@ -2,6 +2,7 @@ import { DAY_MS, HOUR_MS } from '@chakara/domain/time/durations'
 
 import { captureScreen } from '../support/captureScreen'
 import { test } from '../support/fixtures'
+import { DEFAULT_VIEWPORT } from '../support/phone'
 
 const MUNAMBAM = { lat: 10.182, lon: 76.172 }
 
@@ -10,22 +11,28 @@ async function openWeather(phone, url = '/weather') {
   await phone.getText('Wind and gusts').waitFor()
 }
 
-test('weather', async ({ phone, backend }) => {
-  await backend.seedSampleData()
-  await phone.setPosition(MUNAMBAM)
-  await phone.signIn()
-  await openWeather(phone, '/weather?source=landingCentre')
-  await captureScreen(phone, 'weather-hours')
-  await phone.getControl(/^Chart of wind/, 'img').click({ position: { x: 87, y: 80 } })
-  await phone.getControl(/^16:30, Strong wind/).click()
-  await captureScreen(phone, 'weather-hour-details')
-  await phone.pressControl('7 days', 'radio')
-  await captureScreen(phone, 'weather-days')
-  await phone.pressControl(/^Mon, 12 Oct/)
-  await captureScreen(phone, 'weather-day-hours')
-  await phone.pressControl('Choose a place')
-  await captureScreen(phone, 'weather-places')
-})
+// A change of viewport resets the scroll position, so each size has its own test.
+for (const viewport of [DEFAULT_VIEWPORT, { width: 360, height: 640 }, { width: 320, height: 640 }]) {
+  const variants = ['night', 'day'].map(theme => ({ theme, viewport }))
+
+  test(`weather at ${viewport.width} dp`, async ({ createPhone, backend }) => {
+    const phone = await createPhone({ viewport })
+    await backend.seedSampleData()
+    await phone.setPosition(MUNAMBAM)
+    await phone.signIn()
+    await openWeather(phone, '/weather?source=landingCentre')
+    await captureScreen(phone, 'weather-hours', variants)
+    await phone.getControl(/^Chart of wind/, 'img').click({ position: { x: 0.28 * viewport.width, y: 80 } })
+    await phone.pressControl(/^16:30, Strong wind/)
+    await captureScreen(phone, 'weather-hour-details', variants)
+    await phone.pressControl('7 days', 'radio')
+    await captureScreen(phone, 'weather-days', variants)
+    await phone.pressControl(/^Sun, 11 Oct/)
+    await captureScreen(phone, 'weather-day-hours', variants)
+    await phone.pressControl('Choose a place')
+    await captureScreen(phone, 'weather-places', variants)
+  })
+}
 
 test('weather offline', async ({ phone }) => {
   await phone.setPosition(MUNAMBAM)
@@ -49,7 +56,7 @@ test('weather in a storm, with location denied and a partial last day', async ({
       ...hour,
       windSpeedMps: hour.windSpeedMps ** 2 / 4.8,
       gustSpeedMps: hour.windSpeedMps ** 2 / 3.6,
-      waveHeightM: 1.8 * hour.waveHeightM,
+      waveHeightM: 2 * hour.waveHeightM,
       pressureHpa: null
     }))
 
@@ -58,7 +65,8 @@ test('weather in a storm, with location denied and a partial last day', async ({
   await phone.signIn()
   await openWeather(phone)
   await captureScreen(phone, 'weather-denied')
-  await phone.getControl(/^Chart of wind/, 'img').click({ position: { x: 72, y: 80 } })
+  await phone.setOnline(false)
+  await phone.advanceTime(8 * HOUR_MS)
   await captureScreen(phone, 'weather-storm-hours')
   await phone.pressControl('7 days', 'radio')
   await captureScreen(phone, 'weather-storm-days')

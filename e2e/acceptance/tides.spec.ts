@@ -1,0 +1,16 @@
+import { expect, test } from '../support/fixtures'
+
+test("check 10, location denied: Tides lists the home region's stations and a prompt", async ({ phone, backend }) => {
+  await backend.seedSampleData()
+  await phone.signIn()
+
+  await phone.restart('/tides')
+
+  await expect(phone.getText('Showing stations in Kerala. Turn on location to find the nearest one.')).toBeVisible()
+  await expect(phone.getControl('Turn on')).toBeVisible()
+  await expect(phone.getControl(/^Tide curve for Wed 7 Oct/, 'img')).toBeVisible()
+
+  await phone.pressControl(/^Tide station/)
+
+  await expect(phone.page.getByRole('dialog').getByRole('button', { name: 'from Munambam' })).toHaveText([/^Kochi/])
+})
