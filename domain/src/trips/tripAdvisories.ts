@@ -25,3 +25,10 @@ export function findTripAdvisories(
     regionWarnings: candidates.filter(({ type, geometry }) => type === 'warning' && geometry === null)
   }
 }
+
+/** True when a warning for the route or its regions is valid at some time between departure and return. */
+export function hasOfficialWarning(plan: RoutePlan, advisories: readonly Advisory[], currentTime: number): boolean {
+  const warnings = advisories.filter(({ type, validTo }) => type === 'warning' && validTo >= plan.plannedStart)
+
+  return Object.values(findTripAdvisories(plan, warnings, currentTime)).some(group => group.length > 0)
+}

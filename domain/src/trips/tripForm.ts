@@ -51,16 +51,32 @@ export function buildTripFormValues(trip: Trip): TripFormValues {
   }
 }
 
+function isFieldEditable(field: keyof TripFormValues, trip: Trip): boolean {
+  switch (field) {
+    case 'name':
+    case 'vesselId':
+    case 'notes':
+      return true
+    case 'waypoints':
+      return canEditWaypoints(trip)
+    case 'plannedStart':
+    case 'plannedEnd':
+      return trip.status !== 'completed'
+    default:
+      return trip.status === 'completed'
+  }
+}
+
 /**
  * A three-way merge for a trip that changed while its form was open. Each field in which `values` differs from
- * `baseValues` keeps the user's edit, except the waypoints of a trip that is no longer planned.
+ * `baseValues` keeps the user's edit, provided that the field is editable in the new status.
  */
 export function mergeTripFormValues(baseValues: TripFormValues, values: TripFormValues, trip: Trip): TripFormValues {
-  const edits = Object.entries(values).filter(
-    ([field, value]) =>
-      JSON.stringify(value) !== JSON.stringify(baseValues[field as keyof TripFormValues]) &&
-      (field !== 'waypoints' || canEditWaypoints(trip))
-  )
+  const edits = (Object.keys(values) as (keyof TripFormValues)[])
+    .filter(
+      field => isFieldEditable(field, trip) && JSON.stringify(values[field]) !== JSON.stringify(baseValues[field])
+    )
+    .map(field => [field, values[field]])
 
   return { ...buildTripFormValues(trip), ...Object.fromEntries(edits) }
 }

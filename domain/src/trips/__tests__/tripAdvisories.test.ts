@@ -1,10 +1,10 @@
 import { describe, expect, it } from 'vitest'
 
 import { buildTrip } from '../../records/__tests__/builders'
-import { findTripAdvisories } from '../tripAdvisories'
+import { findTripAdvisories, hasOfficialWarning } from '../tripAdvisories'
 
 const CURRENT_TIME = Date.parse('2027-01-08T00:00:00Z')
-const TRIP = buildTrip({ plannedEnd: '2027-01-08T12:00:00.000Z' })
+const TRIP = buildTrip({ plannedStart: '2027-01-08T04:00:00.000Z', plannedEnd: '2027-01-08T12:00:00.000Z' })
 const ZONE = {
   type: 'pfz',
   status: 'published',
@@ -27,5 +27,16 @@ describe('findTripAdvisories', () => {
     const warning = { ...ZONE, type: 'warning', geometry: null }
 
     expect(findTripAdvisories(TRIP, [warning], CURRENT_TIME).regionWarnings).toEqual([warning])
+  })
+})
+
+describe('hasOfficialWarning', () => {
+  it.each([
+    [true, 'at a waypoint', {}],
+    [true, 'for the whole region', { geometry: null }],
+    [false, 'away from the route', { geometry: { type: 'Point', coordinates: [75, 12] } }],
+    [false, 'that ends before the departure', { validTo: '2027-01-08T03:00:00.000Z' }]
+  ])('returns %s for a warning %s', (expected, _description, overrides) => {
+    expect(hasOfficialWarning(TRIP, [{ ...ZONE, type: 'warning', ...overrides }], CURRENT_TIME)).toBe(expected)
   })
 })

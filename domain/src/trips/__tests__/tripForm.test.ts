@@ -48,6 +48,12 @@ describe('mergeTripFormValues', () => {
     })
   })
 
+  it('discards an edited return time when the trip has ended', () => {
+    const editedValues = { ...values, plannedEnd: '2027-01-01T00:00:00.000Z' }
+
+    expect(mergeTripFormValues(values, editedValues, { ...trip, status: 'completed' })).toEqual(values)
+  })
+
   it('discards edited waypoints when the trip has started', () => {
     const mergedValues = mergeTripFormValues(values, { ...values, waypoints }, { ...trip, status: 'active' })
 

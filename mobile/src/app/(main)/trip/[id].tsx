@@ -1,0 +1,1 @@
+export { SavedTripScreen as default } from '@features/TripEditor/SavedTripScreen'

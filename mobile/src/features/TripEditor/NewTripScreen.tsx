@@ -1,0 +1,39 @@
+import { buildBlankTemplate, buildRepeatTemplate } from '@chakara/domain/trips/tripTemplates'
+import { GatedScreen } from '@features/Records/GatedScreen'
+import { useCurrentTime } from '@hooks/useCurrentTime'
+import { useRecord } from '@hooks/useRecords'
+import { useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+import { useTranslation } from 'react-i18next'
+
+import { DraftTripEditor } from './DraftTripEditor'
+import { NotFoundState } from './NotFoundState'
+import { useRetainedRecord } from './useRetainedRecord'
+import { ZoneTripEditor } from './ZoneTripEditor'
+
+export function NewTripScreen(): ReactNode {
+  const { t } = useTranslation()
+  const { advisoryId, region, repeatId } = useLocalSearchParams<{
+    advisoryId?: string
+    region?: string
+    repeatId?: string
+  }>()
+  const currentTime = useCurrentTime()
+  const repeatedTrip = useRetainedRecord(repeatId, useRecord('trips', repeatId))
+
+  function renderEditor(): ReactNode {
+    if (advisoryId) return <ZoneTripEditor key={advisoryId} advisoryId={advisoryId} region={region} />
+    if (!repeatId) return <DraftTripEditor template={buildBlankTemplate(t('trips.defaultName'), currentTime)} />
+    if (!repeatedTrip) return <NotFoundState subject="trip" />
+
+    return (
+      <DraftTripEditor
+        key={repeatId}
+        template={buildRepeatTemplate(repeatedTrip, currentTime)}
+        repeatedTrip={repeatedTrip}
+      />
+    )
+  }
+
+  return <GatedScreen title={t('trips.newTrip')}>{renderEditor()}</GatedScreen>
+}
