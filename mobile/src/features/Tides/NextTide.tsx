@@ -1,11 +1,12 @@
 import type { TideEvent } from '@chakara/domain/tides/tide'
 import { countIstDaysBetween, formatIstTime } from '@chakara/domain/time/ist'
 import { AppText } from '@components/Elements/AppText'
+import { SPACING } from '@constants/layout'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { useTimeFormat } from '@hooks/useTimeFormat'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 export function NextTide({ event, currentTime }: { event: TideEvent; currentTime: number }): ReactNode {
   const { t } = useTranslation()
@@ -15,17 +16,21 @@ export function NextTide({ event, currentTime }: { event: TideEvent; currentTime
 
   return (
     <View>
-      <AppText variant="heading">
-        {formatIstTime(event.time)}
+      <View style={styles.time}>
+        <AppText variant="heading">{formatIstTime(event.time)}</AppText>
         {dayOffset > 0 && (
-          <AppText variant="caption" color="textMuted" isInline>
-            {` ${dayOffset === 1 ? formatWeekday(event.time) : formatDayAndMonth(event.time)}`}
+          <AppText variant="caption" color="textMuted">
+            {dayOffset === 1 ? formatWeekday(event.time) : formatDayAndMonth(event.time)}
           </AppText>
         )}
-      </AppText>
+      </View>
       <AppText variant="small" color="textMuted">
         {t(`tides.card.${event.kind}`, { height: formatMetres(event.heightM, 2).text })}
       </AppText>
     </View>
   )
 }
+
+const styles = StyleSheet.create({
+  time: { alignItems: 'baseline', flexDirection: 'row', gap: SPACING.xs }
+})

@@ -26,7 +26,7 @@ describe("Home's tide card", () => {
   it("names the weekday of tomorrow's tide", async () => {
     await renderApp('/', { handlers, currentTime: Date.parse('2027-01-08T20:00:00+05:30') })
 
-    expect(getCard()).toHaveTextContent(/21:30Low 0.30 m03:30 SatHigh 0.90 m/)
+    expect(getCard()).toHaveTextContent(/21:30Low 0.30 m03:30SatHigh 0.90 m/)
   })
 
   it('shows no trend in a gap', async () => {
