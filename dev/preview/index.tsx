@@ -34,4 +34,7 @@ const services = createAppServices({
   RefreshControl: BrowserRefreshControl
 })
 
+// The screenshot run switches the language without leaving the current screen.
+Object.assign(window, { preferencesStore: services.preferencesStore })
+
 registerRootComponent(() => <App services={services} />)
