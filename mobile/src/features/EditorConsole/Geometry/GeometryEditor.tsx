@@ -5,7 +5,7 @@ import type { RegionId } from '@chakara/domain/regions/regions'
 import { SegmentedControl } from '@components/Form/SegmentedControl'
 import { ModalScreen } from '@components/Sheets/ModalScreen'
 import { SPACING } from '@constants/layout'
-import { useAppServices } from '@hooks/useAppServices'
+import { useDiscardDialog } from '@hooks/useDiscardDialog'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -27,7 +27,7 @@ type GeometryEditorProps = {
 
 export function GeometryEditor({ initialDraft, region, onConfirm, onClose }: GeometryEditorProps): ReactNode {
   const { t } = useTranslation()
-  const { requestConfirmation } = useAppServices()
+  const confirmDiscard = useDiscardDialog()
   const editing = useGeometryEditing(initialDraft)
   // A typed position can be outside the visible area, so each one fits the chart again. A tap leaves the chart still.
   const [typedVertexCount, setTypedVertexCount] = useState(0)
@@ -43,15 +43,13 @@ export function GeometryEditor({ initialDraft, region, onConfirm, onClose }: Geo
     onClose()
   }
 
-  async function confirmDiscard(): Promise<void> {
-    const { title, message, confirm, cancel } = t('form.discard', { returnObjects: true })
-    const confirmation = { title, message, confirmLabel: confirm, cancelLabel: cancel, isDestructive: true }
-    if (await requestConfirmation(confirmation)) onClose()
+  async function discardChanges(): Promise<void> {
+    if (await confirmDiscard()) onClose()
   }
 
   const headerProps =
     activeIndex === null
-      ? { title: t('editorConsole.geometry.label'), onClose: editing.hasChanges ? confirmDiscard : onClose }
+      ? { title: t('editorConsole.geometry.label'), onClose: editing.hasChanges ? discardChanges : onClose }
       : {
           title: t('editorConsole.geometry.vertex', { number: activeIndex + 1 }),
           subtitle: t('form.position.hint'),
