@@ -2,41 +2,21 @@ import type { Profile } from '@chakara/domain/account/profile'
 import { listActiveZones } from '@chakara/domain/advisories/proximity'
 import { findNearbyRegionIds, type RegionId, REGIONS } from '@chakara/domain/regions/regions'
 import { rankTideStations } from '@chakara/domain/tides/stationSelection'
-import { classifyFailure, getErrorStatus } from '@infrastructure/api/apiErrors'
+import { listUpcomingTrips } from '@chakara/domain/trips/tripList'
 import { createAdvisoryQuery } from '@infrastructure/cache/advisoryQuery'
 import { createForecastQuery } from '@infrastructure/cache/forecastQuery'
-import { readStoredResponse, type ResponseCache, type StoredQuery } from '@infrastructure/cache/responseCache'
+import type { ResponseCache } from '@infrastructure/cache/responseCache'
 import { createTideQuery, createTideStationQuery } from '@infrastructure/cache/tideQuery'
 import type { UserSession } from '@stores/userSession'
+
+import { fetchWhenIdle, ignoreTerminalFailure } from './idleRequests'
+import { prefetchRoute } from './prefetchTripData'
 
 const PREFETCHED_ZONE_COUNT = 5
 
 /** The home region and its neighbours, whichever region is viewed. */
 export function listOfflineRegionIds({ homeRegion, landingCentre }: Profile): RegionId[] {
   return [...new Set([homeRegion, ...findNearbyRegionIds([landingCentre])])]
-}
-
-/** True when every further request would fail too. */
-function isTerminalFailure(error: unknown): boolean {
-  return classifyFailure(error) === 'unreachable' || getErrorStatus(error) === 401
-}
-
-/** Waits until no query is fetching, and requests `query` unless it is fresh. Returns the stored body. */
-async function fetchWhenIdle<Body>(cache: ResponseCache, query: StoredQuery<Body>): Promise<Body | undefined> {
-  const { queryClient } = cache
-  // The first iteration always yields, so that the effects of the same render start their requests first.
-  do {
-    const runningQueries = queryClient.getQueryCache().findAll({ fetchStatus: 'fetching' })
-    await Promise.allSettled(runningQueries.map(({ promise }) => promise))
-  } while (queryClient.isFetching() > 0)
-
-  try {
-    await queryClient.query(query)
-  } catch (error) {
-    if (isTerminalFailure(error)) throw error
-  }
-
-  return readStoredResponse(cache, query)?.body
 }
 
 async function prefetchTides(cache: ResponseCache, { homeRegion, landingCentre }: Profile): Promise<void> {
@@ -48,7 +28,7 @@ async function prefetchTides(cache: ResponseCache, { homeRegion, landingCentre }
   }
 }
 
-async function prefetchTripData(cache: ResponseCache, profile: Profile): Promise<void> {
+async function prefetchHomeCoast(cache: ResponseCache, profile: Profile): Promise<void> {
   const advisories = []
   for (const regionId of listOfflineRegionIds(profile)) {
     const body = await fetchWhenIdle(cache, createAdvisoryQuery(cache, regionId))
@@ -64,15 +44,18 @@ async function prefetchTripData(cache: ResponseCache, profile: Profile): Promise
   }
 }
 
+async function prefetchInSequence(session: UserSession, profile: Profile): Promise<void> {
+  await prefetchHomeCoast(session, profile)
+
+  const trips = profile.recordKeeping ? session.syncEngine.listRecords('trips') : []
+  for (const trip of listUpcomingTrips(trips, Date.now())) await prefetchRoute(session, trip)
+}
+
 /**
- * Stores what a trip needs: advisories, tides, and forecasts for the landing centre and the nearest zones. It sends one
- * request at a time, after those of the visible screen. A failed request does not reject the returned promise.
+ * Stores what a trip needs: advisories, tides, and forecasts for the landing centre, the nearest zones and the saved
+ * routes. It sends one request at a time, after those of the visible screen. A failed request does not reject.
  */
 export async function prefetchOfflineData(session: UserSession): Promise<void> {
   const { profile } = session.profileStore.getState()
-  try {
-    if (profile) await prefetchTripData(session, profile)
-  } catch (error) {
-    if (!isTerminalFailure(error)) throw error
-  }
+  if (profile) await prefetchInSequence(session, profile).catch(ignoreTerminalFailure)
 }

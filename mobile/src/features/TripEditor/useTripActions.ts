@@ -1,7 +1,7 @@
 import type { Trip } from '@chakara/domain/records/trip'
 import { cancelTrip, endTrip, startTrip } from '@chakara/domain/trips/transitions'
 import type { TripFormOutput } from '@chakara/domain/trips/tripForm'
-import { prefetchTripData } from '@features/Trips/prefetchTripData'
+import { prefetchTripData } from '@features/Offline/prefetchTripData'
 import { useDiscardConfirmation } from '@hooks/useDiscardConfirmation'
 import { useSession } from '@hooks/useSession'
 import { playSaveHaptic } from '@infrastructure/haptics'

@@ -38,6 +38,17 @@ function suspendResponses(api, routes) {
 }
 
 describe('the offline prefetch', () => {
+  it('requests the forecast for the route of a planned trip', async () => {
+    const waypoints = [MUNAMBAM, { lat: 10.5, lon: 75.5 }]
+    const times = { plannedStart: '2027-01-09T00:00:00Z', plannedEnd: '2027-01-09T10:00:00Z' }
+
+    const { api } = await renderWithTides({
+      records: { trips: [{ name: 'North', status: 'planned', waypoints, ...times }] }
+    })
+
+    expect(takeDataRequests(api)).toContain('weather 10.5 75.5')
+  })
+
   it('requests advisories, tides, and forecasts for the landing centre and the five nearest zones', async () => {
     const { api } = await renderWithTides({ advisories: [75.3, 75.4, 75.5, 75.6, 75.7, 75.8].map(buildZone) })
 
