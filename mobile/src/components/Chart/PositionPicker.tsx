@@ -1,5 +1,6 @@
 import type { Position } from '@chakara/domain/geo/position'
 import { SPACING } from '@constants/layout'
+import { useDiscardDialog } from '@hooks/useDiscardDialog'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
@@ -27,6 +28,11 @@ export function PositionPicker(props: PositionPickerProps): ReactNode {
   const { title, initialPosition, defaultCentre, isLimitedToChart = false, onConfirm, onClose } = props
   const { t } = useTranslation()
   const input = usePositionInput(initialPosition, isLimitedToChart)
+  const confirmDiscard = useDiscardDialog()
+
+  async function requestClose(): Promise<void> {
+    if (!input.isDirty || (await confirmDiscard())) onClose()
+  }
 
   function confirmPosition(): void {
     const position = input.validate()
@@ -37,7 +43,7 @@ export function PositionPicker(props: PositionPickerProps): ReactNode {
   }
 
   return (
-    <ModalScreen title={title} subtitle={t('form.position.hint')} onClose={onClose}>
+    <ModalScreen title={title} subtitle={t('form.position.hint')} onClose={requestClose}>
       <Chart
         focusPositions={[initialPosition ?? defaultCentre]}
         markedPosition={input.position}

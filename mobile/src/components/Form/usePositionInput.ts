@@ -17,6 +17,8 @@ export type PositionInput = {
   error: string | undefined
   /** `null` while the text is invalid. */
   position: Position | null
+  /** True when either text differs from that of the initial position. */
+  isDirty: boolean
   setPosition: (position: Position) => void
   /** Shows the errors, if any, and returns `position`. */
   validate: () => Position | null
@@ -25,8 +27,10 @@ export type PositionInput = {
 /** Holds the text of a typed position for `PositionFields`. */
 export function usePositionInput(initialPosition: Position | null, isLimitedToChart: boolean): PositionInput {
   const { t } = useTranslation()
-  const [latitudeText, setLatitudeText] = useState(initialPosition ? formatLatitude(initialPosition.lat) : '')
-  const [longitudeText, setLongitudeText] = useState(initialPosition ? formatLongitude(initialPosition.lon) : '')
+  const initialLatitudeText = initialPosition ? formatLatitude(initialPosition.lat) : ''
+  const initialLongitudeText = initialPosition ? formatLongitude(initialPosition.lon) : ''
+  const [latitudeText, setLatitudeText] = useState(initialLatitudeText)
+  const [longitudeText, setLongitudeText] = useState(initialLongitudeText)
   const [areErrorsVisible, setAreErrorsVisible] = useState(false)
 
   const latitude = parseLatitude(latitudeText)
@@ -56,6 +60,7 @@ export function usePositionInput(initialPosition: Position | null, isLimitedToCh
     },
     error: areErrorsVisible && isOutsideChart ? t('form.position.outsideChart') : undefined,
     position,
+    isDirty: latitudeText !== initialLatitudeText || longitudeText !== initialLongitudeText,
     setPosition({ lat, lon }) {
       setLatitudeText(formatLatitude(lat))
       setLongitudeText(formatLongitude(lon))
