@@ -5,6 +5,13 @@ body {
   margin: 0 auto;
   max-width: 480px;
 }
+/* Yoga's defaults for Text: it does not shrink beside its siblings, and a long word does not widen it. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  max-width: 100%;
+  min-width: 0;
+}
+
 /* Text fields draw their own focus border. */
 input,
 textarea {
