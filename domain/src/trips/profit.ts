@@ -9,9 +9,12 @@ export function calculateProfitInr({
   return revenueInr === null || expensesInr === null ? null : roundToDecimals(revenueInr - expensesInr, 2)
 }
 
-/** Returns "₹1,25,000", with paise only when there are any. */
-export function formatRupees(amountInr: number): string {
-  const minimumFractionDigits = Number.isInteger(amountInr) ? 0 : 2
+/** Matches the digit before each separator: thousands, then lakhs and crores. */
+const INDIAN_GROUPING_PATTERN = /\d(?=(\d{2})*\d{3}\b)/g
 
-  return `₹${amountInr.toLocaleString('en-IN', { minimumFractionDigits, maximumFractionDigits: 2 })}`
+/** Returns "₹1,25,000", with paise only when there are any. Hermes's `Intl` depends on the phone's locale data. */
+export function formatRupees(amountInr: number): string {
+  const digits = amountInr.toFixed(Number.isInteger(amountInr) ? 0 : 2)
+
+  return `₹${digits.replace(INDIAN_GROUPING_PATTERN, '$&,')}`
 }

@@ -1,4 +1,3 @@
-import type { Catch } from '../records/catch'
 import type { Trip, TripStatus } from '../records/trip'
 import { toEpochMs } from '../time/ist'
 import { getForecastAvailability } from './routeForecast'
@@ -67,15 +66,4 @@ export function listUpcomingTrips(trips: readonly Trip[], currentTime: number): 
 
     return cellCount <= MAX_UPCOMING_CELL_COUNT
   })
-}
-
-export function groupCatchesByTripId(catches: readonly Catch[]): Map<string | null, Catch[]> {
-  const catchesByTripId = new Map<string | null, Catch[]>()
-  for (const catchRecord of catches) {
-    const tripCatches = catchesByTripId.get(catchRecord.tripId)
-    if (tripCatches) tripCatches.push(catchRecord)
-    else catchesByTripId.set(catchRecord.tripId, [catchRecord])
-  }
-
-  return catchesByTripId
 }

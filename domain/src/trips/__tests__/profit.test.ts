@@ -18,6 +18,8 @@ describe('calculateProfitInr', () => {
 describe('formatRupees', () => {
   it.each([
     [950, '₹950'],
+    [1000, '₹1,000'],
+    [100_000_000, '₹10,00,00,000'],
     [125_000, '₹1,25,000'],
     [12_345_678.5, '₹1,23,45,678.50']
   ])('formats %d as %s', (amountInr, expected) => {

@@ -1,12 +1,11 @@
 import { endTrip } from '@chakara/domain/trips/transitions'
 import { Button } from '@components/Buttons/Button'
 import { ActionBar } from '@components/Layout/ActionBar'
-import { Notice } from '@components/States/Notice'
-import { useAppServices } from '@hooks/useAppServices'
+import { useTripConfirmations } from '@features/RecordKeeping/useTripConfirmations'
+import { WriteFailureNotice } from '@features/RecordKeeping/WriteFailureNotice'
 import { useSession } from '@hooks/useSession'
 import { playSaveHaptic } from '@infrastructure/haptics'
 import { useRouter } from 'expo-router'
-import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import Plus from 'lucide-react-native/icons/plus'
 import { type ReactNode, useState } from 'react'
@@ -18,20 +17,14 @@ const MIN_WIDTH_FOR_ICONS_DP = 350
 
 export function ActiveTripActions({ tripId }: { tripId: string }): ReactNode {
   const { t } = useTranslation()
-  const { requestConfirmation } = useAppServices()
+  const { confirmEnd } = useTripConfirmations()
   const { syncEngine } = useSession()
   const router = useRouter()
   const hasIcons = useWindowDimensions().width >= MIN_WIDTH_FOR_ICONS_DP
   const [hasWriteFailed, setHasWriteFailed] = useState(false)
 
   async function confirmEndTrip(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: t('trips.confirm.endTitle'),
-      message: t('trips.confirm.endMessage'),
-      confirmLabel: t('trips.actions.end'),
-      cancelLabel: t('trips.confirm.notNow'),
-      isDestructive: false
-    })
+    const isConfirmed = await confirmEnd()
     // A sync can change or delete the trip while the dialog is open.
     const trip = syncEngine.getRecord('trips', tripId)
     if (!isConfirmed || trip?.status !== 'active') return
@@ -43,13 +36,13 @@ export function ActiveTripActions({ tripId }: { tripId: string }): ReactNode {
 
   return (
     <>
-      {hasWriteFailed && <Notice tone="danger" icon={CircleAlert} message={t('records.saveFailed')} isFullWidth />}
+      {hasWriteFailed && <WriteFailureNotice />}
       <ActionBar>
         <Button
           variant="danger"
           icon={hasIcons ? LifeBuoy : undefined}
           label={t('help.title')}
-          onPress={() => router.push('/help')}
+          onPress={() => router.navigate('/help')}
         />
         <Button
           variant="secondary"
@@ -59,7 +52,7 @@ export function ActiveTripActions({ tripId }: { tripId: string }): ReactNode {
         <Button
           icon={hasIcons ? Plus : undefined}
           label={t('activeTrip.logCatch')}
-          onPress={() => router.push(`/catch/new?tripId=${tripId}`)}
+          onPress={() => router.navigate(`/catch/new?tripId=${tripId}`)}
         />
       </ActionBar>
     </>

@@ -1,5 +1,6 @@
 import type { Trip } from '@chakara/domain/records/trip'
 import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
+import { Screen } from '@components/Layout/Screen'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useIsFocused } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -18,12 +19,12 @@ export function ActiveTripContent({ trip }: { trip: Trip }): ReactNode {
   const isFocused = useIsFocused()
 
   return (
-    <>
+    <Screen>
       {isFocused && <WakeLock />}
       <ActiveTripHeader trip={trip} />
       <TripNavigation trip={trip} />
       <DisclaimerFooter />
       <ActiveTripActions tripId={trip.id} />
-    </>
+    </Screen>
   )
 }

@@ -1,5 +1,5 @@
 import type { Trip } from '@chakara/domain/records/trip'
-import { toEpochMs } from '@chakara/domain/time/ist'
+import { calculateTripDurationMs } from '@chakara/domain/trips/tripList'
 import { IconButton } from '@components/Buttons/IconButton'
 import { Badge } from '@components/Elements/Badge'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
@@ -20,15 +20,15 @@ export function ActiveTripHeader({ trip }: { trip: Trip }): ReactNode {
   const router = useRouter()
   const currentTime = useCurrentTime()
   const isOnline = useIsOnline()
-  const duration = trip.actualStart && formatDuration(currentTime - toEpochMs(trip.actualStart))
+  const duration = formatDuration(calculateTripDurationMs(trip, currentTime))
 
   return (
-    <ScreenHeader title={trip.name} subtitle={duration ? t('activeTrip.atSeaFor', { duration }) : undefined}>
+    <ScreenHeader title={trip.name} subtitle={t('activeTrip.atSeaFor', { duration })}>
       {!isOnline && <Badge tone="neutral" icon={CloudOff} label={t('common.offline')} />}
       <IconButton
         icon={ClipboardList}
         label={t('trips.details')}
-        onPress={() => router.push(`/trip/${trip.id}`)}
+        onPress={() => router.navigate(`/trip/${trip.id}`)}
         style={styles.detailsButton}
       />
     </ScreenHeader>

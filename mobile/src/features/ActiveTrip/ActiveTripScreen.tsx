@@ -1,11 +1,8 @@
-import { Screen } from '@components/Layout/Screen'
-import { ScreenHeader } from '@components/Layout/ScreenHeader'
-import { EmptyState } from '@components/States/EmptyState'
-import { RecordKeepingGate } from '@features/RecordKeeping/RecordKeepingGate'
+import { GatedScreen } from '@features/RecordKeeping/GatedScreen'
+import { TripNotFoundState } from '@features/RecordKeeping/TripNotFoundState'
 import { useProfile } from '@hooks/useProfile'
 import { useRecord } from '@hooks/useRecords'
 import { useLocalSearchParams } from 'expo-router'
-import RouteOff from 'lucide-react-native/icons/route-off'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -18,26 +15,11 @@ export function ActiveTripScreen(): ReactNode {
   const { recordKeeping } = useProfile()
   const trip = useRecord('trips', id)
 
+  if (recordKeeping && trip?.status === 'active') return <ActiveTripContent key={trip.id} trip={trip} />
+
   return (
-    <Screen>
-      {recordKeeping && trip?.status === 'active' ? (
-        <ActiveTripContent key={trip.id} trip={trip} />
-      ) : (
-        <>
-          <ScreenHeader title={t('activeTrip.title')} />
-          <RecordKeepingGate>
-            {trip ? (
-              <InactiveTripState tripId={trip.id} />
-            ) : (
-              <EmptyState
-                icon={RouteOff}
-                title={t('trips.notFound.tripTitle')}
-                message={t('trips.notFound.tripMessage')}
-              />
-            )}
-          </RecordKeepingGate>
-        </>
-      )}
-    </Screen>
+    <GatedScreen title={t('activeTrip.title')}>
+      {trip ? <InactiveTripState tripId={trip.id} /> : <TripNotFoundState subject="trip" />}
+    </GatedScreen>
   )
 }

@@ -4,6 +4,7 @@ import { SPACING } from '@constants/layout'
 import { createStyleHook } from '@hooks/useAppearance'
 import { useForecast } from '@hooks/useForecast'
 import { useLastUpdatedText } from '@hooks/useLastUpdatedText'
+import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
@@ -15,11 +16,13 @@ type DataSourcesProps = { waypoints: readonly Position[]; forecastPosition: Posi
 export function DataSources({ waypoints, forecastPosition }: DataSourcesProps): ReactNode {
   const styles = useStyles()
   const { t } = useTranslation()
-  const { forecast } = useForecast(forecastPosition)
+  const { formatDistance } = useMeasurementFormat()
+  const { forecast, offsetKm } = useForecast(forecastPosition)
   const lastUpdatedText = useLastUpdatedText(forecast?.fetchedAt ?? null)
   const agencies = new Set(useChartAdvisories(waypoints).map(advisory => advisory.sourceAgency))
   const lines = [
     forecast && `${t('activeTrip.weatherSource', { source: forecast.source })} · ${lastUpdatedText}`,
+    offsetKm !== null && t('weather.location.offset', { distance: formatDistance(offsetKm).text }),
     agencies.size > 0 && t('activeTrip.advisorySources', { sources: [...agencies].join(', ') })
   ].filter(Boolean)
   if (lines.length === 0) return null
@@ -32,5 +35,5 @@ export function DataSources({ waypoints, forecastPosition }: DataSourcesProps): 
 }
 
 const useStyles = createStyleHook(colors => ({
-  sources: { borderColor: colors.border, borderTopWidth: 1, marginHorizontal: SPACING.lg, paddingVertical: SPACING.xs }
+  sources: { borderColor: colors.border, borderTopWidth: 1, paddingVertical: SPACING.xs }
 }))

@@ -1,6 +1,8 @@
+import { findRegionWithUndrawnBoundary } from '@chakara/domain/boundaries/undrawnBoundaries'
 import type { Trip } from '@chakara/domain/records/trip'
-import { findNearbyRegionIds } from '@chakara/domain/regions/regions'
+import { findRegionIdsAt } from '@chakara/domain/regions/regions'
 import { SPACING } from '@constants/layout'
+import { BoundaryCoverageNotice } from '@features/Boundary/BoundaryCoverageNotice'
 import { SafetyBanner } from '@features/Safety/SafetyBanner'
 import { useLivePosition } from '@hooks/useLivePosition'
 import { useProfile } from '@hooks/useProfile'
@@ -24,7 +26,7 @@ export function TripNavigation({ trip }: { trip: Trip }): ReactNode {
   const { nextWaypointIndex, selectWaypoint } = useNextWaypoint(trip, liveReading)
   const destination = trip.waypoints[nextWaypointIndex] ?? landingCentre
   const forecastPosition = livePosition.reading ?? destination
-  const nearbyRegionIds = findNearbyRegionIds([forecastPosition])
+  const safetyRegionIds = [...new Set([homeRegion, ...findRegionIdsAt(forecastPosition)])]
 
   return (
     <>
@@ -44,13 +46,12 @@ export function TripNavigation({ trip }: { trip: Trip }): ReactNode {
           )}
         </View>
         {liveReading && <WeakSignalNotice accuracyM={liveReading.accuracyM} />}
-        <SafetyBanner
-          position={forecastPosition}
-          regionIds={nearbyRegionIds.length > 0 ? nearbyRegionIds : [homeRegion]}
-          weatherHref="/weather?source=position"
-        />
+        <SafetyBanner position={forecastPosition} regionIds={safetyRegionIds} weatherHref="/weather?source=position" />
         <TripReadouts tripId={trip.id} livePosition={livePosition} />
-        <DataSources waypoints={trip.waypoints} forecastPosition={forecastPosition} />
+        <View style={styles.footnotes}>
+          <BoundaryCoverageNotice regionId={findRegionWithUndrawnBoundary([forecastPosition]) ?? homeRegion} />
+          <DataSources waypoints={trip.waypoints} forecastPosition={forecastPosition} />
+        </View>
       </ScrollView>
     </>
   )
@@ -58,5 +59,6 @@ export function TripNavigation({ trip }: { trip: Trip }): ReactNode {
 
 const styles = StyleSheet.create({
   course: { justifyContent: 'center', minHeight: 100, paddingBottom: SPACING.md, paddingHorizontal: SPACING.lg },
+  footnotes: { gap: SPACING.sm, paddingHorizontal: SPACING.lg },
   panel: { flexGrow: 0 }
 })

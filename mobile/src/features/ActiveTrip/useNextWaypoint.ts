@@ -33,7 +33,13 @@ export function useNextWaypoint({ id, waypoints }: Trip, position: Position | nu
   if (updatedProgress !== progress) setProgress(updatedProgress)
 
   const { nextWaypointIndex } = progress
-  useEffect(() => storedIndex.write(nextWaypointIndex), [storedIndex, nextWaypointIndex])
+  useEffect(() => {
+    try {
+      storedIndex.write(nextWaypointIndex)
+    } catch {
+      // With full storage the navigation continues from the index in memory.
+    }
+  }, [storedIndex, nextWaypointIndex])
 
   return {
     nextWaypointIndex,

@@ -1,5 +1,5 @@
+import { isRegionNearBoundary } from '@chakara/domain/boundaries/boundaryCoverage'
 import { listUndrawnNeighbours } from '@chakara/domain/boundaries/undrawnBoundaries'
-import { isRegionNearBoundary } from '@chakara/domain/navigation/boundaryCoverage'
 import type { RegionId } from '@chakara/domain/regions/regions'
 import { Notice } from '@components/States/Notice'
 import BellOff from 'lucide-react-native/icons/bell-off'

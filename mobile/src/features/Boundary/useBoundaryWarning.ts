@@ -1,4 +1,4 @@
-import { type BoundaryStatus, calculateBoundaryStatus, isReadingDue } from '@chakara/domain/navigation/boundaryStatus'
+import { type BoundaryStatus, calculateBoundaryStatus, isReadingDue } from '@chakara/domain/boundaries/boundaryStatus'
 import { isReadingLost, READING_LIFETIME_MS } from '@chakara/domain/navigation/readingAge'
 import { useAppServices } from '@hooks/useAppServices'
 import { useCurrentTime } from '@hooks/useCurrentTime'

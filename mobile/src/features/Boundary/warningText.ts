@@ -1,5 +1,5 @@
+import type { BoundaryStatus } from '@chakara/domain/boundaries/boundaryStatus'
 import type { BoundaryLevel } from '@chakara/domain/boundaries/warning'
-import type { BoundaryStatus } from '@chakara/domain/navigation/boundaryStatus'
 import type { SpokenFormat } from '@features/Speech/useSpokenFormat'
 import type { TFunction } from 'i18next'
 

@@ -4,9 +4,9 @@ import { IconButton } from '@components/Buttons/IconButton'
 import { DateTimeField } from '@components/Form/DateTimeField'
 import { FormLayout } from '@components/Form/FormLayout'
 import { FormTextField } from '@components/Form/FormTextField'
-import { GatedScreen } from '@features/Records/GatedScreen'
-import { SaveBar } from '@features/Records/SaveBar'
-import { useRecordEditor } from '@features/Records/useRecordEditor'
+import { GatedScreen } from '@features/RecordKeeping/GatedScreen'
+import { SaveBar } from '@features/RecordKeeping/SaveBar'
+import { useRecordEditor } from '@features/RecordKeeping/useRecordEditor'
 import { useAppServices } from '@hooks/useAppServices'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useRecord } from '@hooks/useRecords'
@@ -22,25 +22,26 @@ import { QuantityFields } from './QuantityFields'
 import { SpeciesField } from './SpeciesField'
 import { TripField } from './TripField'
 
-/** `storedId` is absent for a new catch. */
-export function CatchEditor({
-  storedId,
-  defaultValues
-}: {
-  storedId?: string
-  defaultValues: CatchFormValues
-}): ReactNode {
+/** `storedId` is absent for a new catch. The unedited fields of a stored catch follow `defaultValues`. */
+type CatchEditorProps = { storedId?: string; defaultValues: CatchFormValues }
+
+export function CatchEditor({ storedId, defaultValues }: CatchEditorProps): ReactNode {
   const { t } = useTranslation()
   const { locationStore } = useAppServices()
   const currentTime = useCurrentTime()
-  const { control, handleSubmit } = useForm({ resolver: createCatchResolver(defaultValues.caughtAt), defaultValues })
+  const isNew = storedId === undefined
+  const { control, handleSubmit } = useForm({
+    resolver: createCatchResolver(defaultValues.caughtAt),
+    defaultValues,
+    values: isNew ? undefined : defaultValues,
+    resetOptions: { keepDirtyValues: true }
+  })
   const { isDirty, submitCount } = useFormState({ control })
   const { saveRecord, confirmDeletion, hasWriteFailed } = useRecordEditor('catches', storedId, isDirty)
   const { field: tripField } = useController({ control, name: 'tripId' })
   const { field: timeField, fieldState: timeState } = useController({ control, name: 'caughtAt' })
   const trip = useRecord('trips', tripField.value)
   const caughtAt = timeField.value ?? getDefaultCatchTime(trip, currentTime)
-  const isNew = storedId === undefined
 
   function saveCatch(values: CatchFormOutput): void {
     saveRecord(buildCatchInput(values, trip, locationStore.getState().reading, Date.now()))

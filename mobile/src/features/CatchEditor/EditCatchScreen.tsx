@@ -1,5 +1,6 @@
-import { RecordNotFoundScreen } from '@features/Records/RecordNotFoundScreen'
-import { useOpenedRecord } from '@features/Records/useOpenedRecord'
+import { RecordNotFoundScreen } from '@features/RecordKeeping/RecordNotFoundScreen'
+import { useRetainedRecord } from '@features/RecordKeeping/useRetainedRecord'
+import { useRecord } from '@hooks/useRecords'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -10,7 +11,7 @@ import { buildStoredCatchValues } from './catchForm'
 export function EditCatchScreen(): ReactNode {
   const { t } = useTranslation()
   const { id } = useLocalSearchParams<{ id: string }>()
-  const catchRecord = useOpenedRecord('catches', id)
+  const catchRecord = useRetainedRecord(id, useRecord('catches', id))
   if (!catchRecord) return <RecordNotFoundScreen title={t('records.catchEditor.editTitle')} collection="catches" />
 
   return <CatchEditor key={id} storedId={id} defaultValues={buildStoredCatchValues(catchRecord)} />

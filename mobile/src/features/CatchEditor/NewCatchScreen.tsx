@@ -1,7 +1,8 @@
 import { findActiveTrip } from '@chakara/domain/catches/catchDefaults'
-import { RecordNotFoundScreen } from '@features/Records/RecordNotFoundScreen'
-import { useOpenedRecord } from '@features/Records/useOpenedRecord'
-import { useRecords } from '@hooks/useRecords'
+import { GatedScreen } from '@features/RecordKeeping/GatedScreen'
+import { TripNotFoundState } from '@features/RecordKeeping/TripNotFoundState'
+import { useRetainedRecord } from '@features/RecordKeeping/useRetainedRecord'
+import { useRecord, useRecords } from '@hooks/useRecords'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -13,9 +14,15 @@ import { buildNewCatchValues } from './catchForm'
 export function NewCatchScreen(): ReactNode {
   const { t } = useTranslation()
   const { tripId } = useLocalSearchParams<{ tripId?: string }>()
-  const requestedTrip = useOpenedRecord('trips', tripId)
+  const requestedTrip = useRetainedRecord(tripId, useRecord('trips', tripId))
   const activeTrip = findActiveTrip(useRecords('trips'))
-  if (tripId && !requestedTrip) return <RecordNotFoundScreen title={t('records.logCatch')} collection="trips" />
+  if (tripId && !requestedTrip) {
+    return (
+      <GatedScreen title={t('records.logCatch')}>
+        <TripNotFoundState subject="trip" />
+      </GatedScreen>
+    )
+  }
 
   return <CatchEditor key={tripId} defaultValues={buildNewCatchValues(requestedTrip?.id ?? activeTrip?.id ?? null)} />
 }

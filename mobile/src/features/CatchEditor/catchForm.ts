@@ -1,12 +1,12 @@
 import { canUseGpsPosition, getDefaultCatchTime } from '@chakara/domain/catches/catchDefaults'
 import { positionSchema } from '@chakara/domain/geo/position'
+import { isReadingLost } from '@chakara/domain/navigation/readingAge'
 import { decimalTextSchema } from '@chakara/domain/numbers/decimalTextSchema'
 import { type Catch, type CatchInput, catchInputSchema } from '@chakara/domain/records/catch'
 import type { Trip } from '@chakara/domain/records/trip'
 import { MINUTE_MS } from '@chakara/domain/time/durations'
 import { toEpochMs } from '@chakara/domain/time/ist'
 import { zodResolver } from '@hookform/resolvers/zod'
-import { READING_LIFETIME_MS } from '@hooks/useLivePosition'
 import type { PositionReading } from '@infrastructure/location/LocationService'
 import type { Control, Resolver } from 'react-hook-form'
 import { z } from 'zod'
@@ -66,7 +66,7 @@ export function buildCatchInput(
   currentTime: number
 ): CatchInput {
   const caughtAt = fields.caughtAt ?? getDefaultCatchTime(trip, currentTime)
-  const isReadingLive = reading !== null && Math.abs(currentTime - reading.measuredAt) <= READING_LIFETIME_MS
+  const isReadingLive = reading !== null && !isReadingLost(reading, currentTime)
   const gpsPosition = isReadingLive && canUseGpsPosition(trip, caughtAt, currentTime) ? reading : null
   const position = selectedPosition === 'gps' ? gpsPosition : selectedPosition
 

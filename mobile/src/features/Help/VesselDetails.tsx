@@ -1,3 +1,5 @@
+import { findActiveTrip } from '@chakara/domain/catches/catchDefaults'
+import { findDefaultVesselId } from '@chakara/domain/trips/tripTemplates'
 import { Chip } from '@components/Buttons/Chip'
 import { DetailRow } from '@components/Layout/DetailRow'
 import { SPACING } from '@constants/layout'
@@ -6,13 +8,14 @@ import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
-/** Starts with the vessel of the active trip. An owner of several vessels can select another one. */
+/** Starts with the vessel of the active or else the latest trip. An owner of several vessels can select another. */
 export function VesselDetails(): ReactNode {
   const { t } = useTranslation()
   const vessels = useRecords('vessels')
-  const activeTrip = useRecords('trips').find(trip => trip.status === 'active')
+  const trips = useRecords('trips')
+  const defaultId = findActiveTrip(trips)?.vesselId ?? findDefaultVesselId(vessels, trips)
   const [selectedId, setSelectedId] = useState<string>()
-  const vessel = vessels.find(({ id }) => id === (selectedId ?? activeTrip?.vesselId)) ?? vessels[0]
+  const vessel = vessels.find(({ id }) => id === (selectedId ?? defaultId)) ?? vessels[0]
   if (!vessel) return null
 
   return (

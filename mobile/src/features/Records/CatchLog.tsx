@@ -1,15 +1,15 @@
 import type { CatchDay } from '@chakara/domain/catches/catchDays'
 import type { Catch } from '@chakara/domain/records/catch'
 import { FloatingButton } from '@components/Buttons/FloatingButton'
+import { CatchRow } from '@features/RecordKeeping/CatchRow'
+import { RecordList } from '@features/RecordKeeping/RecordList'
 import { useRouter } from 'expo-router'
 import Fish from 'lucide-react-native/icons/fish'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { CatchDayHeading } from './CatchDayHeading'
-import { CatchRow } from './CatchRow'
 import { CurrentMonthCard } from './CurrentMonthCard'
-import { RecordList } from './RecordList'
 import { useCatchDays } from './useCatchDays'
 
 function isCatchDay(item: CatchDay | Catch): item is CatchDay {

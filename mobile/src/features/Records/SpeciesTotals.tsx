@@ -3,6 +3,7 @@ import { AppText } from '@components/Elements/AppText'
 import { Figure } from '@components/Elements/Figure'
 import { ListRow } from '@components/Layout/ListRow'
 import { SPACING } from '@constants/layout'
+import { useSpeciesFormat } from '@features/RecordKeeping/useSpeciesFormat'
 import { createStyleHook } from '@hooks/useAppearance'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { formatNumber } from '@locales/measurementFormat'
@@ -10,7 +11,6 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
-import { useSpeciesFormat } from './useSpeciesFormat'
 import { WeightHeading } from './WeightHeading'
 
 function formatShare(share: number): string {

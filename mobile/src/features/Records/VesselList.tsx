@@ -1,11 +1,11 @@
 import { FloatingButton } from '@components/Buttons/FloatingButton'
+import { RecordList } from '@features/RecordKeeping/RecordList'
 import { useRecords } from '@hooks/useRecords'
 import { useRouter } from 'expo-router'
 import Ship from 'lucide-react-native/icons/ship'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { RecordList } from './RecordList'
 import { VesselRow } from './VesselRow'
 
 export function VesselList(): ReactNode {

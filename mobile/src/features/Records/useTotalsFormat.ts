@@ -1,8 +1,7 @@
 import { toMonthCalendar } from '@chakara/domain/catches/monthlyTotals'
 import { type CatchTotals, findDominantSpecies } from '@chakara/domain/catches/totals'
+import { useSpeciesFormat } from '@features/RecordKeeping/useSpeciesFormat'
 import { useTranslation } from 'react-i18next'
-
-import { useSpeciesFormat } from './useSpeciesFormat'
 
 /** Each `month` is YYYY-MM. */
 type TotalsFormat = {

@@ -1,5 +1,7 @@
 import { buildBlankTemplate, buildRepeatTemplate } from '@chakara/domain/trips/tripTemplates'
-import { GatedScreen } from '@features/Records/GatedScreen'
+import { GatedScreen } from '@features/RecordKeeping/GatedScreen'
+import { TripNotFoundState } from '@features/RecordKeeping/TripNotFoundState'
+import { useRetainedRecord } from '@features/RecordKeeping/useRetainedRecord'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useRecord } from '@hooks/useRecords'
 import { useLocalSearchParams } from 'expo-router'
@@ -7,8 +9,6 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DraftTripEditor } from './DraftTripEditor'
-import { NotFoundState } from './NotFoundState'
-import { useRetainedRecord } from './useRetainedRecord'
 import { ZoneTripEditor } from './ZoneTripEditor'
 
 export function NewTripScreen(): ReactNode {
@@ -24,7 +24,7 @@ export function NewTripScreen(): ReactNode {
   function renderEditor(): ReactNode {
     if (advisoryId) return <ZoneTripEditor key={advisoryId} advisoryId={advisoryId} region={region} />
     if (!repeatId) return <DraftTripEditor template={buildBlankTemplate(t('trips.defaultName'), currentTime)} />
-    if (!repeatedTrip) return <NotFoundState subject="trip" />
+    if (!repeatedTrip) return <TripNotFoundState subject="trip" />
 
     return (
       <DraftTripEditor

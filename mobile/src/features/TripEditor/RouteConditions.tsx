@@ -1,5 +1,4 @@
 import { MIN_WAYPOINT_COUNT } from '@chakara/domain/records/trip'
-import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import type { ReactNode } from 'react'
 
 import { RouteAdvisorySection } from './RouteAdvisorySection'
@@ -16,7 +15,6 @@ export function RouteConditions({ control }: { control: TripControl }): ReactNod
     <>
       <RouteForecastSection plan={plan} />
       <RouteAdvisorySection plan={plan} />
-      <DisclaimerFooter />
     </>
   )
 }

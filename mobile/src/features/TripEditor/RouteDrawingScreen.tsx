@@ -4,6 +4,7 @@ import { addWaypoint, isRoundTrip } from '@chakara/domain/trips/waypointEditing'
 import { Button } from '@components/Buttons/Button'
 import { IconButton } from '@components/Buttons/IconButton'
 import { ActionBar } from '@components/Layout/ActionBar'
+import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import { ModalScreen } from '@components/Sheets/ModalScreen'
 import { Notice } from '@components/States/Notice'
 import { SPACING } from '@constants/layout'
@@ -77,6 +78,7 @@ export function RouteDrawingScreen({ initialWaypoints, onChange, onClose }: Rout
           <Notice tone="caution" icon={Info} message={t('trips.route.full', { maxCount: MAX_WAYPOINT_COUNT })} />
         )}
       </RouteTotal>
+      <DisclaimerFooter />
       <ActionBar>
         <Button
           variant="secondary"

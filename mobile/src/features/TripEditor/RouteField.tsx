@@ -1,3 +1,4 @@
+import { findRegionWithUndrawnBoundary } from '@chakara/domain/boundaries/undrawnBoundaries'
 import { MAX_WAYPOINT_COUNT, MIN_WAYPOINT_COUNT, type Trip } from '@chakara/domain/records/trip'
 import { canEditWaypoints } from '@chakara/domain/trips/transitions'
 import { isTripOpen } from '@chakara/domain/trips/tripList'
@@ -5,7 +6,9 @@ import { addWaypoint } from '@chakara/domain/trips/waypointEditing'
 import { Button } from '@components/Buttons/Button'
 import { AppText } from '@components/Elements/AppText'
 import { Field } from '@components/Form/Field'
+import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import { ModalScreen } from '@components/Sheets/ModalScreen'
+import { BoundaryCoverageNotice } from '@features/Boundary/BoundaryCoverageNotice'
 import { RouteBoundaryNotice } from '@features/Boundary/RouteBoundaryNotice'
 import { useProfile } from '@hooks/useProfile'
 import Plus from 'lucide-react-native/icons/plus'
@@ -37,6 +40,7 @@ export function RouteField({ trip, control }: { trip: Trip; control: TripControl
   const [openModal, setOpenModal] = useState<'chart' | 'waypoint' | null>(null)
   const closeModal = (): void => setOpenModal(null)
   const isEditable = canEditWaypoints(trip)
+  const undrawnRegionId = findRegionWithUndrawnBoundary(waypoints)
   const addButton = (
     <Button
       variant="link"
@@ -52,6 +56,7 @@ export function RouteField({ trip, control }: { trip: Trip; control: TripControl
       <RoutePreview waypoints={waypoints} hasAdvisories={isTripOpen(trip)} onOpen={() => setOpenModal('chart')} />
       <RouteTotal waypoints={waypoints} action={isEditable && addButton}>
         {isTripOpen(trip) && <RouteBoundaryNotice waypoints={waypoints} />}
+        {isTripOpen(trip) && undrawnRegionId && <BoundaryCoverageNotice regionId={undrawnRegionId} />}
       </RouteTotal>
       <WaypointList waypoints={waypoints} isEditable={isEditable} onChange={onChange} />
       <FormSection>
@@ -76,6 +81,7 @@ export function RouteField({ trip, control }: { trip: Trip; control: TripControl
         <ModalScreen title={t('trips.fields.waypoints')} onClose={closeModal}>
           <RouteChart waypoints={waypoints} hasAdvisories={isTripOpen(trip)} scaleUnits={units} />
           <RouteTotal waypoints={waypoints} />
+          {isTripOpen(trip) && <DisclaimerFooter />}
         </ModalScreen>
       )}
     </>

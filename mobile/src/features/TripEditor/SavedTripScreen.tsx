@@ -1,16 +1,16 @@
 import type { TripStatus } from '@chakara/domain/records/trip'
 import { Badge } from '@components/Elements/Badge'
 import type { Tone } from '@constants/colors'
-import { GatedScreen } from '@features/Records/GatedScreen'
+import { GatedScreen } from '@features/RecordKeeping/GatedScreen'
+import { TripNotFoundState } from '@features/RecordKeeping/TripNotFoundState'
+import { useRetainedRecord } from '@features/RecordKeeping/useRetainedRecord'
 import { useProfile } from '@hooks/useProfile'
 import { useRecord } from '@hooks/useRecords'
 import { useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { NotFoundState } from './NotFoundState'
 import { TripEditor } from './TripEditor'
-import { useRetainedRecord } from './useRetainedRecord'
 
 const STATUS_TONES: Record<TripStatus, Tone> = {
   planned: 'primary',
@@ -34,7 +34,7 @@ export function SavedTripScreen(): ReactNode {
       {trip ? (
         <TripEditor key={id} trip={trip} recordState={storedTrip ? 'stored' : 'deleted'} />
       ) : (
-        <NotFoundState subject="trip" />
+        <TripNotFoundState subject="trip" />
       )}
     </GatedScreen>
   )

@@ -1,9 +1,10 @@
+import { compareNewestFirst } from '@chakara/domain/catches/catchDays'
 import type { Catch } from '@chakara/domain/records/catch'
 import { Button } from '@components/Buttons/Button'
 import { AppText } from '@components/Elements/AppText'
 import { ListRow } from '@components/Layout/ListRow'
 import { SectionHeading } from '@components/Layout/SectionHeading'
-import { CatchRow } from '@features/Records/CatchRow'
+import { CatchRow } from '@features/RecordKeeping/CatchRow'
 import { useRouter } from 'expo-router'
 import Plus from 'lucide-react-native/icons/plus'
 import { type ReactNode, useState } from 'react'
@@ -16,7 +17,7 @@ export function TripCatches({ tripId, catches }: { tripId: string; catches: read
   const { t } = useTranslation()
   const router = useRouter()
   const [visibleCount, setVisibleCount] = useState(PAGE_SIZE)
-  const sortedCatches = [...catches].sort((first, second) => (first.caughtAt < second.caughtAt ? 1 : -1))
+  const sortedCatches = [...catches].sort(compareNewestFirst)
 
   return (
     <>

@@ -18,7 +18,7 @@ import { DetailFields } from './DetailFields'
 import { FormSection } from './FormSection'
 import { RouteConditions } from './RouteConditions'
 import { RouteField } from './RouteField'
-import { TripActionBar } from './TripActionBar'
+import { TripFooter } from './TripFooter'
 import { TripResults } from './TripResults'
 import { useTripActions } from './useTripActions'
 import { useTripForm } from './useTripForm'
@@ -33,7 +33,7 @@ export function TripEditor({ trip, recordState }: TripEditorProps): ReactNode {
   const { submitCount } = useFormState({ control })
   const actions = useTripActions(trip, form)
   const syncStatus = useSyncEngineValue(syncEngine => syncEngine.getSyncStatus('trips', id))
-  const footer = <TripActionBar trip={trip} actions={actions} />
+  const footer = <TripFooter trip={trip} actions={actions} />
 
   // The key scrolls to the top when the status changes, because each status has its own first section.
   return (

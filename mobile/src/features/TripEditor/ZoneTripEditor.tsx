@@ -1,6 +1,8 @@
 import { REGION_IDS } from '@chakara/domain/regions/regions'
 import { buildZoneTemplate } from '@chakara/domain/trips/tripTemplates'
 import { SkeletonBlock, SkeletonList } from '@components/States/Skeleton'
+import { TripNotFoundState } from '@features/RecordKeeping/TripNotFoundState'
+import { useRetainedRecord } from '@features/RecordKeeping/useRetainedRecord'
 import { useAdvisories } from '@hooks/useAdvisories'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useProfile } from '@hooks/useProfile'
@@ -9,8 +11,6 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { DraftTripEditor } from './DraftTripEditor'
-import { NotFoundState } from './NotFoundState'
-import { useRetainedRecord } from './useRetainedRecord'
 
 /** A new round trip to a zone. Both props are unchecked route parameters. */
 export function ZoneTripEditor({ advisoryId, region }: { advisoryId: string; region: string | undefined }): ReactNode {
@@ -25,7 +25,7 @@ export function ZoneTripEditor({ advisoryId, region }: { advisoryId: string; reg
 
     return <DraftTripEditor template={buildZoneTemplate(zone, landingCentre, currentTime)} />
   }
-  if (requestState !== 'fetching') return <NotFoundState subject="zone" />
+  if (requestState !== 'fetching') return <TripNotFoundState subject="zone" />
 
   return (
     <SkeletonList rowCount={3}>

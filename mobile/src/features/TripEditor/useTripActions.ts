@@ -2,6 +2,8 @@ import type { Trip } from '@chakara/domain/records/trip'
 import { cancelTrip, endTrip, startTrip } from '@chakara/domain/trips/transitions'
 import type { TripFormOutput } from '@chakara/domain/trips/tripForm'
 import { prefetchTripData } from '@features/Offline/prefetchTripData'
+import { isSaveRedundant } from '@features/RecordKeeping/redundantSave'
+import { useTripConfirmations } from '@features/RecordKeeping/useTripConfirmations'
 import { useDiscardConfirmation } from '@hooks/useDiscardConfirmation'
 import { useSession } from '@hooks/useSession'
 import { playSaveHaptic } from '@infrastructure/haptics'
@@ -9,7 +11,6 @@ import { type Href, useRouter } from 'expo-router'
 import { useState } from 'react'
 import { useFormState } from 'react-hook-form'
 
-import { useTripConfirmations } from './useTripConfirmations'
 import type { TripForm } from './useTripForm'
 
 export type TripActions = Record<'onSave' | 'onStart' | 'onEnd' | 'onCancel' | 'onDelete' | 'onRepeat', () => void> & {
@@ -49,11 +50,19 @@ export function useTripActions(trip: Trip, { control, handleSubmit }: TripForm):
     router.dismissTo(destination)
   }
 
+  function writeFields(fields: TripFormOutput): void {
+    if (!isSaveRedundant(syncEngine, 'trips', trip.id, isDirty)) writeTrip({ ...getLatestTrip(), ...fields })
+  }
+
   function saveFields(fields: TripFormOutput): void {
-    // An unchanged copy would get a later updatedAt, and so replace an edit from another phone that is not here yet.
-    const isUnchanged = !isDirty && syncEngine.getRecord('trips', trip.id) && !syncEngine.getRejection('trips', trip.id)
-    if (!isUnchanged) writeTrip({ ...getLatestTrip(), ...fields })
+    writeFields(fields)
     closeEditor(trip.status === 'active' ? `/active-trip/${trip.id}` : '/trips')
+  }
+
+  function repeatWithFields(fields: TripFormOutput): void {
+    writeFields(fields)
+    allowLeaving()
+    router.replace({ pathname: '/trip/new', params: { repeatId: trip.id } })
   }
 
   async function startWithFields(fields: TripFormOutput): Promise<void> {
@@ -96,6 +105,6 @@ export function useTripActions(trip: Trip, { control, handleSubmit }: TripForm):
     onEnd: () => runAction(endLatestTrip),
     onCancel: () => runAction(cancelLatestTrip),
     onDelete: () => runAction(deleteTrip),
-    onRepeat: () => router.navigate({ pathname: '/trip/new', params: { repeatId: trip.id } })
+    onRepeat: () => runAction(handleSubmit(repeatWithFields))
   }
 }

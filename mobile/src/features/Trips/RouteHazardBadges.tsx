@@ -1,12 +1,13 @@
 import { findNearbyRegionIds } from '@chakara/domain/regions/regions'
 import type { RoutePlan } from '@chakara/domain/trips/routeForecast'
 import { hasOfficialWarning } from '@chakara/domain/trips/tripAdvisories'
-import { HIGH_WAVE_HEIGHT_M, isStrongWind, ROUGH_WAVE_HEIGHT_M } from '@chakara/domain/weather/thresholds'
+import { isStrongWind } from '@chakara/domain/weather/thresholds'
 import { Badge } from '@components/Elements/Badge'
 import { SPACING } from '@constants/layout'
 import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
 import { useStoredAdvisories } from '@features/Offline/useStoredAdvisories'
 import { StrongWindBadge } from '@features/Weather/StrongWindBadge'
+import { getWaveTone } from '@features/Weather/waveTone'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import CloudLightning from 'lucide-react-native/icons/cloud-lightning'
@@ -26,18 +27,18 @@ export function RouteHazardBadges({ plan }: { plan: RoutePlan }): ReactNode {
   const hasWarning = hasOfficialWarning(plan, advisories, useCurrentTime())
 
   const waveHeightM = forecast?.waveHeightM?.value ?? null
-  const hasRoughWaves = waveHeightM !== null && waveHeightM >= ROUGH_WAVE_HEIGHT_M
+  const waveTone = getWaveTone(waveHeightM)
   const hasStrongWind = isStrongWind(forecast?.windSpeedMps?.value ?? null)
-  if (!hasWarning && !hasStrongWind && !hasRoughWaves && !forecast?.hasThunderstorm) return null
+  if (!hasWarning && !hasStrongWind && !waveTone && !forecast?.hasThunderstorm) return null
 
   return (
     <View style={styles.badges}>
       {hasWarning && <Badge icon={ADVISORY_ICONS.warning} tone="danger" label={t('common.advisoryType.warning')} />}
       {hasStrongWind && <StrongWindBadge />}
-      {hasRoughWaves && (
+      {waveTone && (
         <Badge
           icon={WavesHorizontal}
-          tone={waveHeightM >= HIGH_WAVE_HEIGHT_M ? 'danger' : 'caution'}
+          tone={waveTone}
           label={t('weather.value.waves', { height: formatMetres(waveHeightM, 1).text })}
         />
       )}

@@ -1,10 +1,11 @@
+import { groupByKey } from '@chakara/domain/catches/grouping'
 import { sumWeightKg } from '@chakara/domain/catches/totals'
 import type { Trip, TripStatus } from '@chakara/domain/records/trip'
-import { groupCatchesByTripId, groupTripsByStatus } from '@chakara/domain/trips/tripList'
+import { groupTripsByStatus } from '@chakara/domain/trips/tripList'
 import { FloatingButton } from '@components/Buttons/FloatingButton'
 import { SectionHeading } from '@components/Layout/SectionHeading'
 import { SPACING } from '@constants/layout'
-import { RecordList } from '@features/Records/RecordList'
+import { RecordList } from '@features/RecordKeeping/RecordList'
 import { useRecords, useSyncEngineValue } from '@hooks/useRecords'
 import { useRouter } from 'expo-router'
 import Route from 'lucide-react-native/icons/route'
@@ -27,7 +28,7 @@ export function TripList(): ReactNode {
   const catches = useSyncEngineValue(syncEngine => (areCatchesNeeded ? syncEngine.listRecords('catches') : null))
 
   const items = groupTripsByStatus(trips).flatMap<TripListItem>(group => [group.status, ...group.trips])
-  const catchesByTripId = catches && groupCatchesByTripId(catches)
+  const catchesByTripId = catches && groupByKey(catches, ({ tripId }) => tripId)
 
   function renderItem({ item }: { item: TripListItem }): ReactElement {
     if (typeof item === 'string') return <SectionHeading title={t(`trips.status.${item}`)} />

@@ -14,10 +14,12 @@ const vesselFormSchema = vesselInputSchema.extend({
 
 export type VesselForm = UseFormReturn<z.input<typeof vesselFormSchema>, unknown, z.output<typeof vesselFormSchema>>
 
+/** Whenever `vessel` changes, the fields that the user has not edited take its new values. */
 export function useVesselForm(vessel: Vessel | null): VesselForm {
   return useForm({
     resolver: zodResolver(vesselFormSchema),
-    defaultValues: {
+    resetOptions: { keepDirtyValues: true },
+    values: {
       name: vessel?.name ?? '',
       registrationNo: vessel?.registrationNo ?? '',
       lengthM: String(vessel?.lengthM ?? ''),

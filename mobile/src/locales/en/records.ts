@@ -22,7 +22,6 @@ export const records = {
   notFound: {
     catches: 'Catch not found',
     vessels: 'Vessel not found',
-    trips: 'Trip not found',
     text: 'It was deleted, or has not reached this phone yet.',
     action: 'Open Records'
   },

@@ -1,9 +1,9 @@
 import { buildCatch } from '@chakara/domain/records/__tests__/builders'
-import { act, screen } from '@testing-library/react-native'
+import { act, fireEvent, screen } from '@testing-library/react-native'
 import { flushUpdates, pressControl } from '@testSupport/userActions'
 import { router } from 'expo-router'
 
-import { openActiveTrip, TRIP_ID } from './openActiveTrip'
+import { openActiveTrip, TRIP_ID, TRIP_URL } from './openActiveTrip'
 
 let mockWakeLockCount = 0
 
@@ -37,12 +37,6 @@ describe('the active trip', () => {
     expect(screen.getByText('42.5 kg')).toBeVisible()
   })
 
-  it('shows the safety banner', async () => {
-    await openActiveTrip({ isOnline: true, getHourOverrides: () => ({ windSpeedMps: 12, waveHeightM: 1 }) })
-
-    expect(screen.getByText(/^Strong wind/)).toBeVisible()
-  })
-
   it('keeps the screen awake only while it is focused', async () => {
     await openActiveTrip()
     expect(mockWakeLockCount).toBe(1)
@@ -69,6 +63,18 @@ describe('the active trip', () => {
     await pressControl(buttonName)
 
     expect(screen).toHavePathname(expectedPathname)
+  })
+
+  it.each(['Help', 'Log catch', 'Trip details'])('opens %s once after a double press', async name => {
+    await openActiveTrip()
+    const button = screen.getByRole('button', { name })
+
+    fireEvent.press(button)
+    fireEvent.press(button)
+    await flushUpdates()
+    await pressControl('Back')
+
+    expect(screen).toHavePathname(TRIP_URL)
   })
 })
 

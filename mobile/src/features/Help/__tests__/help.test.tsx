@@ -50,6 +50,12 @@ describe('Help', () => {
     expect(screen.getByText('3')).toBeVisible()
   })
 
+  it('shows the vessel of the latest trip when none is active', async () => {
+    await renderApp('/help', { records: { ...records, trips: [buildTrip({ vesselId: buildId(2) })] } })
+
+    expect(screen.getByText('IND-KL-04-MO-2')).toBeVisible()
+  })
+
   it('shows another vessel when it is selected', async () => {
     await renderApp('/help', { records })
 

@@ -119,6 +119,16 @@ describe('a repeated trip', () => {
       notes: null
     })
   })
+
+  it('saves the edits of the original', async () => {
+    const app = await renderTripEditor(COMPLETED_TRIP)
+    await typeText('Sale value', '9000')
+
+    await pressControl('Repeat trip')
+
+    expect(listStoredTrips(app)).toMatchObject([{ status: 'completed', revenueInr: 9000 }])
+    expect(screen).toHavePathname('/trip/new')
+  })
 })
 
 describe('an invalid link', () => {

@@ -3,6 +3,7 @@ import { screen } from 'expo-router/testing-library'
 
 import { ErrorResponse } from '@testSupport/fakeApi'
 import { buildAdvisory, buildForecast, TEST_TIME } from '@testSupport/fixtures'
+import { renderApp } from '@testSupport/renderApp'
 import { advanceTime, pressChart, pressControl, typeText } from '@testSupport/userActions'
 import {
   CALM_HOUR,
@@ -136,6 +137,12 @@ describe('the route advisories', () => {
 
     expect(screen.getByText(/end before you leave/)).toBeVisible()
   })
+})
+
+it('shows the disclaimer before the route has a waypoint', async () => {
+  await renderApp('/trip/new')
+
+  expect(screen.getByText(/^Advice only/)).toBeVisible()
 })
 
 describe('saving', () => {

@@ -94,6 +94,13 @@ describe('the waypoint list', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/Sri Lanka/)
   })
+
+  it('names the undrawn boundary for a route off Gujarat', async () => {
+    const waypoints = [69, 68].map(lon => ({ lat: 22.5, lon }))
+    await renderTripEditor({ ...PLANNED_TRIP, waypoints })
+
+    expect(screen.getByText(/no sea boundary with Pakistan/)).toBeVisible()
+  })
 })
 
 describe('the full-screen chart', () => {

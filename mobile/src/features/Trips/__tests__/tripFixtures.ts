@@ -1,9 +1,6 @@
-import { toIsoString } from '@chakara/domain/time/ist'
-import { act } from '@testing-library/react-native'
-
-import { buildSyncResponse } from '@testSupport/fakeApi'
 import { renderApp } from '@testSupport/renderApp'
-import { flushUpdates } from '@testSupport/userActions'
+
+import { receiveRemoteEdit } from '../../RecordKeeping/__tests__/receiveRemoteEdit'
 
 export const TRIP_ID = '33333333-3333-4333-8333-333333333333'
 export const HARBOUR = { lat: 10.182, lon: 76.172, label: 'Munambam' }
@@ -53,11 +50,6 @@ export function getStoredTrip(app) {
   return app.getSession().syncEngine.getRecord('trips', TRIP_ID)
 }
 
-/** Syncs a version of the trip from another phone. `null` is a deletion. */
-export async function receiveRemoteTrip(app, overrides) {
-  const record = overrides && { ...getStoredTrip(app), ...overrides }
-  const changes = [{ collection: 'trips', id: TRIP_ID, updatedAt: toIsoString(Date.now() + 1), record }]
-  app.api.handlers['POST /sync'] = ({ body }) => buildSyncResponse(body, { changes: changes.splice(0) })
-  await act(() => app.getSession().syncEngine.requestSync())
-  await flushUpdates()
+export function receiveRemoteTrip(app, overrides) {
+  return receiveRemoteEdit(app, 'trips', TRIP_ID, overrides)
 }

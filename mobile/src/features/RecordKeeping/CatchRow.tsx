@@ -5,7 +5,6 @@ import { Figure } from '@components/Elements/Figure'
 import { IconTile } from '@components/Elements/IconTile'
 import { ListRow } from '@components/Layout/ListRow'
 import { SPACING } from '@constants/layout'
-import { SyncStatusLabel } from '@features/RecordKeeping/SyncStatusLabel'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { useRecord } from '@hooks/useRecords'
 import { useTimeFormat } from '@hooks/useTimeFormat'
@@ -15,6 +14,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
+import { SyncStatusLabel } from './SyncStatusLabel'
 import { useSpeciesFormat } from './useSpeciesFormat'
 
 type CatchRowProps = {

@@ -8,6 +8,8 @@ import { randomUUID } from 'expo-crypto'
 import { useRef, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
+import { isSaveRedundant } from './redundantSave'
+
 /** Both actions write to the phone's storage and then close the editor. */
 type RecordEditor<Input> = {
   saveRecord: (input: Input) => void
@@ -49,7 +51,12 @@ export function useRecordEditor<Name extends Collection>(
 
   return {
     hasWriteFailed,
-    saveRecord: input => commitEdit(() => syncEngine.saveRecord(collection, id, input)),
+    saveRecord(input) {
+      commitEdit(() => {
+        if (!isSaveRedundant(syncEngine, collection, id, hasUnsavedChanges))
+          syncEngine.saveRecord(collection, id, input)
+      })
+    },
     async confirmDeletion(title, message) {
       const isConfirmed = await requestConfirmation({
         title,

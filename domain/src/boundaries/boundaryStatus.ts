@@ -1,14 +1,14 @@
-import type { BoundaryProximity } from '../boundaries/proximity'
+import type { Position } from '../geo/position'
+import { isReadingOlderThan } from '../navigation/readingAge'
+import { HOUR_MS, MINUTE_MS } from '../time/durations'
+import type { BoundaryProximity } from './proximity'
+import { calculateRetreatBearingDeg } from './retreatBearing'
 import {
   type BoundaryWarning,
   calculateBoundaryWarning,
   CONTINUOUS_WATCH_DISTANCE_KM,
   isContinuousWatchRequired
-} from '../boundaries/warning'
-import type { Position } from '../geo/position'
-import { HOUR_MS, MINUTE_MS } from '../time/durations'
-import { isReadingOlderThan } from './readingAge'
-import { calculateRetreatBearingDeg } from './retreatBearing'
+} from './warning'
 
 /** After a longer gap between readings, an unchanged level is announced again. */
 const LEVEL_LIFETIME_MS = 10 * MINUTE_MS

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest'
 
-import { BOUNDARY_LINES } from '../../boundaries/boundaryLines'
-import { findNearestBoundary } from '../../boundaries/proximity'
+import { BOUNDARY_LINES } from '../boundaryLines'
+import { findNearestBoundary } from '../proximity'
 import { getCompassPoint } from '../../geo/compass'
 import { calculateRetreatBearingDeg } from '../retreatBearing'
 

@@ -1,8 +1,9 @@
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
-import { RecordKeepingGate } from '@features/RecordKeeping/RecordKeepingGate'
 import { useProfile } from '@hooks/useProfile'
 import type { ReactNode } from 'react'
+
+import { RecordKeepingGate } from './RecordKeepingGate'
 
 type GatedScreenProps = { title: string; subtitle?: string; headerAction?: ReactNode; children: ReactNode }
 

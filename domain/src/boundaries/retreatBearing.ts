@@ -1,6 +1,6 @@
-import { type BoundaryProximity, findNearestBoundary } from '../boundaries/proximity'
 import { reverseDirection } from '../geo/compass'
 import type { Position } from '../geo/position'
+import { type BoundaryProximity, findNearestBoundary } from './proximity'
 
 /** On the line itself the bearing to the nearest point is undefined. */
 const MIN_DISTANCE_KM = 0.001

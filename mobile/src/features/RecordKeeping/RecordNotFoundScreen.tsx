@@ -1,4 +1,3 @@
-import type { Collection } from '@chakara/domain/records/collections'
 import { Button } from '@components/Buttons/Button'
 import { EmptyState } from '@components/States/EmptyState'
 import { useRouter } from 'expo-router'
@@ -8,7 +7,9 @@ import { useTranslation } from 'react-i18next'
 
 import { GatedScreen } from './GatedScreen'
 
-export function RecordNotFoundScreen({ title, collection }: { title: string; collection: Collection }): ReactNode {
+type RecordNotFoundScreenProps = { title: string; collection: 'catches' | 'vessels' }
+
+export function RecordNotFoundScreen({ title, collection }: RecordNotFoundScreenProps): ReactNode {
   const { t } = useTranslation()
   const router = useRouter()
 

@@ -6,7 +6,7 @@ import RouteOff from 'lucide-react-native/icons/route-off'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-export function NotFoundState({ subject }: { subject: 'trip' | 'zone' }): ReactNode {
+export function TripNotFoundState({ subject }: { subject: 'trip' | 'zone' }): ReactNode {
   const { t } = useTranslation()
   const router = useRouter()
 

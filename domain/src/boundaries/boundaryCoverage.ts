@@ -1,6 +1,6 @@
-import { findNearestBoundary } from '../boundaries/proximity'
 import { LANDING_CENTRES } from '../regions/landingCentres'
 import type { RegionId } from '../regions/regions'
+import { findNearestBoundary } from './proximity'
 
 /** The range of a day trip. */
 const NEARBY_BOUNDARY_DISTANCE_KM = 120
