@@ -21,6 +21,11 @@ test('Home with sample data', async ({ phone, backend }) => {
   await captureScreen(phone, 'home-offline')
   await phone.advanceTime(9 * DAY_MS)
   await captureScreen(phone, 'home-ended')
+  await phone.page.clock.setSystemTime('2026-01-01T00:00:00+05:30')
+  await phone.restart()
+  await captureScreen(phone, 'home-wrong-clock')
+  await phone.openTab('Map')
+  await captureScreen(phone, 'map-wrong-clock')
 })
 
 test('Home without stored data', async ({ phone }) => {

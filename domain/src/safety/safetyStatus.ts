@@ -1,29 +1,31 @@
 import type { Advisory } from '../advisories/advisory'
 import { isAdvisoryActive } from '../advisories/validity'
-import { DAY_MS, HOUR_MS } from '../time/durations'
+import { isDataTooOld } from '../time/dataAge'
+import { HOUR_MS } from '../time/durations'
 import { toEpochMs } from '../time/ist'
 import type { Forecast } from '../weather/forecast'
 import { listRemainingHours } from '../weather/forecastHours'
 import { findWeatherHazard, LOOKAHEAD_HOUR_COUNT, type WeatherHazard } from './weatherHazards'
 
-export const MAX_SAFETY_DATA_AGE_MS = DAY_MS
+export { MAX_SAFETY_DATA_AGE_MS } from '../time/dataAge'
 
 /** `updatedAt` is the time of the older of the forecast and the advisories. */
 export type SafetyStatus =
   | { kind: 'warning' | 'highBloom'; advisory: Advisory }
   | WeatherHazard
   | { kind: 'tooOld' | 'wavesMissing' | 'noWarnings'; updatedAt: number }
-  | { kind: 'noData' }
+  | { kind: 'noData' | 'clockWrong' }
 
-export type SafetyInput = {
+type SafetyInput = {
   forecast: Forecast | null
   advisories: readonly Advisory[]
   /** `null` when the advisories were never downloaded. */
   advisoriesReceivedAt: number | null
+  isClockWrong: boolean
 }
 
 /** Returns an active warning, or else the next one that starts within 24 hours. */
-function findWarning(advisories: readonly Advisory[], currentTime: number): Advisory | undefined {
+export function findWarning(advisories: readonly Advisory[], currentTime: number): Advisory | undefined {
   const latestStartTime = currentTime + LOOKAHEAD_HOUR_COUNT * HOUR_MS
   const warnings = advisories
     .filter(({ type, status }) => type === 'warning' && status === 'published')
@@ -41,27 +43,31 @@ function findHighBloom(advisories: readonly Advisory[], currentTime: number): Ad
   )
 }
 
-/** A known hazard is reported from data of any age. `noWarnings` requires recent and complete data. */
+/** A known hazard is reported from data of any age. `noWarnings` requires recent, complete data and a correct clock. */
 export function assessSafety(
-  { forecast, advisories, advisoriesReceivedAt }: SafetyInput,
+  { forecast, advisories, advisoriesReceivedAt, isClockWrong }: SafetyInput,
   currentTime: number
 ): SafetyStatus {
-  const warning = findWarning(advisories, currentTime)
+  // fetchedAt is the server's time, so a clock that is behind it cannot move a hazard beyond the lookahead.
+  const assessmentTime = Math.max(currentTime, toEpochMs(forecast?.fetchedAt ?? 0))
+  const warning = findWarning(advisories, assessmentTime)
   if (warning) return { kind: 'warning', advisory: warning }
 
-  const remainingHours = listRemainingHours(forecast?.series.hourly ?? [], currentTime)
+  const remainingHours = listRemainingHours(forecast?.series.hourly ?? [], assessmentTime)
   const weatherHazard = findWeatherHazard(remainingHours)
   if (weatherHazard) return weatherHazard
 
-  const highBloom = findHighBloom(advisories, currentTime)
+  const highBloom = findHighBloom(advisories, assessmentTime)
   if (highBloom) return { kind: 'highBloom', advisory: highBloom }
 
+  if (isClockWrong) return { kind: 'clockWrong' }
   if (!forecast || advisoriesReceivedAt === null) return { kind: 'noData' }
 
-  const updatedAt = Math.min(toEpochMs(forecast.fetchedAt), advisoriesReceivedAt)
+  const updateTimes = [toEpochMs(forecast.fetchedAt), advisoriesReceivedAt]
+  const updatedAt = Math.min(...updateTimes)
   const upcomingHours = remainingHours.slice(0, LOOKAHEAD_HOUR_COUNT)
-  const isTooOld = currentTime - updatedAt > MAX_SAFETY_DATA_AGE_MS || upcomingHours.length < LOOKAHEAD_HOUR_COUNT
-  if (isTooOld) return { kind: 'tooOld', updatedAt }
+  const isTooOld = updateTimes.some(time => isDataTooOld(time, currentTime))
+  if (isTooOld || upcomingHours.length < LOOKAHEAD_HOUR_COUNT) return { kind: 'tooOld', updatedAt }
   if (upcomingHours.some(hour => hour.windSpeedMps === null)) return { kind: 'noData' }
 
   return { kind: upcomingHours.some(hour => hour.waveHeightM === null) ? 'wavesMissing' : 'noWarnings', updatedAt }

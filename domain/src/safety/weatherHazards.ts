@@ -1,10 +1,10 @@
 import { toEpochMs } from '../time/ist'
 import type { HourlyForecast } from '../weather/forecast'
-import { HIGH_WAVE_HEIGHT_M, isStrongWind, ROUGH_WAVE_HEIGHT_M } from '../weather/thresholds'
+import { classifyWaves, isStrongWind } from '../weather/thresholds'
 
 export const LOOKAHEAD_HOUR_COUNT = 24
 
-export type WeatherHazardKind = 'highWaves' | 'strongWind' | 'roughSea' | 'thunderstorm'
+type WeatherHazardKind = 'highWaves' | 'strongWind' | 'roughSea' | 'thunderstorm'
 
 export type WeatherHazard = {
   kind: WeatherHazardKind
@@ -21,9 +21,9 @@ export type WeatherHazard = {
 type HazardRule = { kind: WeatherHazardKind; isAffected: (hour: HourlyForecast) => boolean }
 
 const HAZARD_RULES: HazardRule[] = [
-  { kind: 'highWaves', isAffected: hour => (hour.waveHeightM ?? 0) >= HIGH_WAVE_HEIGHT_M },
+  { kind: 'highWaves', isAffected: hour => classifyWaves(hour.waveHeightM) === 'highWaves' },
   { kind: 'strongWind', isAffected: hour => isStrongWind(hour.windSpeedMps) },
-  { kind: 'roughSea', isAffected: hour => (hour.waveHeightM ?? 0) >= ROUGH_WAVE_HEIGHT_M },
+  { kind: 'roughSea', isAffected: hour => classifyWaves(hour.waveHeightM) !== null },
   { kind: 'thunderstorm', isAffected: hour => hour.symbol === 'thunderstorm' }
 ]
 

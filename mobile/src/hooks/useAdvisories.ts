@@ -14,6 +14,8 @@ export type AdvisoriesResult = {
   receivedAt: number | null
   /** The earliest such time among all regions, or `null` when any of them was never downloaded. */
   oldestReceivedAt: number | null
+  /** The earliest such time among the downloaded regions, for "Last updated". */
+  updatedAt: number | null
   requestState: RequestState
   refresh: () => Promise<unknown>
 }
@@ -41,12 +43,13 @@ export function useAdvisories(regionIds: readonly RegionId[]): AdvisoriesResult 
     combine: combineResults
   })
   const receiptTimes = statuses.flatMap(status => status.receivedAt ?? [])
-  const isEveryRegionStored = receiptTimes.length > 0 && receiptTimes.length === statuses.length
+  const updatedAt = receiptTimes.length > 0 ? Math.min(...receiptTimes) : null
 
   return {
     advisories,
     receivedAt: statuses[0]?.receivedAt ?? null,
-    oldestReceivedAt: isEveryRegionStored ? Math.min(...receiptTimes) : null,
+    oldestReceivedAt: receiptTimes.length === statuses.length ? updatedAt : null,
+    updatedAt,
     requestState: useRequestState(statuses),
     refresh: () => Promise.all(statuses.map(status => status.refetch()))
   }

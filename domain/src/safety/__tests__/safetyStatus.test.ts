@@ -96,6 +96,16 @@ describe('assessSafety', () => {
     expect(assessConditions({ [ageName]: 25 })).toEqual({ kind: 'tooOld', updatedAt: addHours(-25) })
   })
 
+  it('returns tooOld when the advisories were received 3 days in the future', () => {
+    expect(assessConditions({ advisoryAgeHours: -72 }).kind).toBe('tooOld')
+  })
+
+  it('reports an active warning when the clock is 3 days behind fetchedAt', () => {
+    const status = assessConditions({ forecastAgeHours: -72, advisories: [buildAdvisory('warning', 70, 80)] })
+
+    expect(status.kind).toBe('warning')
+  })
+
   it('reports a hazard from an old forecast', () => {
     expect(assessConditions({ forecastAgeHours: 72, hours: { 3: { windSpeedMps: 14 } } }).kind).toBe('strongWind')
   })

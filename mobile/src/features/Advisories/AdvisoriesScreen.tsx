@@ -6,7 +6,9 @@ import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { SkeletonList } from '@components/States/Skeleton'
 import { StaleDataBar } from '@components/States/StaleDataBar'
+import { ClockNotice } from '@features/Safety/ClockNotice'
 import { useAdvisories } from '@hooks/useAdvisories'
+import { useAgeSubtitle } from '@hooks/useAgeSubtitle'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useRegionOptions } from '@hooks/useRegionOptions'
 import { useViewedRegion } from '@hooks/useViewedRegion'
@@ -18,7 +20,6 @@ import { StyleSheet, View } from 'react-native'
 import { categoryParameterSchema } from './advisoryCategories'
 import { AdvisoryList } from './AdvisoryList'
 import { CategoryChips } from './CategoryChips'
-import { useDataAge } from './useDataAge'
 import { useEmptyExplanation } from './useEmptyExplanation'
 
 export function AdvisoriesScreen(): ReactNode {
@@ -31,7 +32,7 @@ export function AdvisoriesScreen(): ReactNode {
   const regionOptions = useRegionOptions()
   const currentTime = useCurrentTime()
   const result = useAdvisories(nearbyRegionIds)
-  const { updatedAt, subtitle } = useDataAge(result)
+  const subtitle = useAgeSubtitle(result)
   const explanation = useEmptyExplanation(category, result, regionId, currentTime)
   const categoryAdvisories = result.advisories.filter(({ type }) => type === category)
 
@@ -52,7 +53,8 @@ export function AdvisoriesScreen(): ReactNode {
           <SelectButton label={t('common.region')} options={regionOptions} value={regionId} onChange={changeRegion} />
         </View>
       </ScreenHeader>
-      <StaleDataBar requestState={result.requestState} updatedAt={updatedAt} />
+      <StaleDataBar requestState={result.requestState} updatedAt={result.updatedAt} />
+      <ClockNotice />
       <CategoryChips
         regionAdvisories={result.advisories.filter(({ region }) => region === regionId)}
         currentTime={currentTime}

@@ -5,8 +5,10 @@ import { Button } from '@components/Buttons/Button'
 import { ActionBar } from '@components/Layout/ActionBar'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { StaleDataBar } from '@components/States/StaleDataBar'
+import { ClockNotice } from '@features/Safety/ClockNotice'
 import { ReadAloudButton } from '@features/Speech/ReadAloudButton'
 import type { AdvisoriesResult } from '@hooks/useAdvisories'
+import { useAgeSubtitle } from '@hooks/useAgeSubtitle'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useRefreshControl } from '@hooks/useRefreshControl'
 import { useRouter } from 'expo-router'
@@ -21,7 +23,6 @@ import { AdvisoryDescription } from './AdvisoryDescription'
 import { AdvisoryMetadata } from './AdvisoryMetadata'
 import { buildTripPlanHref } from './advisoryRoutes'
 import { useBearingOrigin } from './useBearingOrigin'
-import { useDataAge } from './useDataAge'
 import { useSpokenAdvisory } from './useSpokenAdvisory'
 
 /** `result` holds the advisories of `advisory.region`. */
@@ -30,11 +31,11 @@ export function AdvisoryDetail({ advisory, result }: { advisory: Advisory; resul
   const router = useRouter()
   const currentTime = useCurrentTime()
   const refreshControl = useRefreshControl(result.refresh)
-  const { updatedAt, subtitle } = useDataAge(result)
+  const subtitle = useAgeSubtitle(result)
   const origin = useBearingOrigin(advisory.region)
   const course = advisory.geometry && calculateCourseToGeometry(origin, advisory.geometry)
   const state = getValidityState(advisory, currentTime)
-  const spokenText = useSpokenAdvisory({ advisory, origin, course }, updatedAt, currentTime)
+  const spokenText = useSpokenAdvisory({ advisory, origin, course }, result.updatedAt, currentTime)
   const drawnAdvisories = result.advisories.filter(other => other === advisory || isAdvisoryActive(other, currentTime))
 
   return (
@@ -42,8 +43,9 @@ export function AdvisoryDetail({ advisory, result }: { advisory: Advisory; resul
       <ScreenHeader title={t(`common.advisoryType.${advisory.type}`)} subtitle={subtitle}>
         <ReadAloudButton text={spokenText} />
       </ScreenHeader>
-      <StaleDataBar requestState={result.requestState} updatedAt={updatedAt} />
+      <StaleDataBar requestState={result.requestState} updatedAt={result.updatedAt} />
       <ScrollView refreshControl={refreshControl}>
+        <ClockNotice />
         {course && (
           <AdvisoryChart
             advisory={advisory}
@@ -61,7 +63,7 @@ export function AdvisoryDetail({ advisory, result }: { advisory: Advisory; resul
           <Button
             icon={Route}
             label={t('advisories.detail.planTrip')}
-            onPress={() => router.push(buildTripPlanHref(advisory))}
+            onPress={() => router.navigate(buildTripPlanHref(advisory))}
           />
         </ActionBar>
       )}

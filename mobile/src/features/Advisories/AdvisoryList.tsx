@@ -59,7 +59,7 @@ export function AdvisoryList({ groups, explanation, isIncomplete, onRefresh }: A
           <Button
             variant="secondary"
             label={t('advisories.empty.readNotice')}
-            onPress={() => router.push(buildAdvisoryHref(notice))}
+            onPress={() => router.navigate(buildAdvisoryHref(notice))}
           />
         ) : (
           <RetryButton onRetry={onRefresh} />

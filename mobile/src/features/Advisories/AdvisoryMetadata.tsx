@@ -36,7 +36,7 @@ export function AdvisoryMetadata({ advisory, origin, state }: AdvisoryMetadataPr
           <ListRow
             variant="bare"
             leading={<Icon icon={CloudSun} color="primary" />}
-            onPress={() => router.push({ pathname: '/weather', params: { advisoryId: id } })}
+            onPress={() => router.navigate({ pathname: '/weather', params: { advisoryId: id } })}
           >
             <AppText color="primary" isBold>
               {t('advisories.detail.weather')}

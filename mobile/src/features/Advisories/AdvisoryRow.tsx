@@ -46,7 +46,7 @@ export function AdvisoryRow({ advisory, course }: { advisory: Advisory; course?:
 
   return (
     <ListRow
-      onPress={() => router.push(buildAdvisoryHref(advisory))}
+      onPress={() => router.navigate(buildAdvisoryHref(advisory))}
       hasChevron={state === 'active'}
       leading={<AdvisoryTile advisory={advisory} bearingDeg={bearingDeg} isExpired={isExpired} />}
     >

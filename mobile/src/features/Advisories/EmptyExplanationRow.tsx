@@ -15,7 +15,7 @@ export function EmptyExplanationRow({ explanation }: { explanation: EmptyExplana
   return (
     <ListRow
       leading={<IconTile icon={icon} tone="primary" />}
-      onPress={notice && (() => router.push(buildAdvisoryHref(notice)))}
+      onPress={notice && (() => router.navigate(buildAdvisoryHref(notice)))}
     >
       <AppText variant="heading">{title}</AppText>
       <AppText variant="small" color="textMuted">

@@ -1,6 +1,7 @@
 import { getValidityState } from '@chakara/domain/advisories/validity'
-import { HOUR_MS } from '@chakara/domain/time/durations'
+import { isDataOld } from '@chakara/domain/time/dataAge'
 import { formatIstTime } from '@chakara/domain/time/ist'
+import { joinSentences } from '@features/Speech/sentences'
 import { useSpokenFormat } from '@features/Speech/useSpokenFormat'
 import { useTimeFormat } from '@hooks/useTimeFormat'
 import { formatAdvisoryTitle } from '@locales/advisoryTitle'
@@ -9,8 +10,6 @@ import { useTranslation } from 'react-i18next'
 import { buildSummaryText } from './advisorySummary'
 import { formatCoverage } from './coverageText'
 import type { LocatedAdvisory } from './LocatedAdvisory'
-
-const MIN_SPOKEN_AGE_MS = HOUR_MS
 
 export function useSpokenAdvisory(
   locatedAdvisory: LocatedAdvisory,
@@ -23,7 +22,7 @@ export function useSpokenAdvisory(
   const { formatAge, formatRelativeDate } = useTimeFormat()
   const state = getValidityState(advisory, currentTime)
   const limit = state === 'upcoming' ? advisory.validFrom : advisory.validTo
-  const isStale = updatedAt !== null && currentTime - updatedAt >= MIN_SPOKEN_AGE_MS
+  const isOld = updatedAt !== null && isDataOld(updatedAt, currentTime)
   const courseText =
     course &&
     t('advisories.spoken.course', {
@@ -32,7 +31,7 @@ export function useSpokenAdvisory(
       landingCentre: origin.name
     })
 
-  const sentences = [
+  return joinSentences([
     state === 'expired' && t('advisories.spoken.expired'),
     t(`common.advisoryType.${advisory.type}`),
     formatAdvisoryTitle(t, advisory),
@@ -40,10 +39,8 @@ export function useSpokenAdvisory(
     buildSummaryText(t, format, advisory),
     state !== 'expired' &&
       t(`advisories.spoken.${state}`, { day: formatRelativeDate(limit, currentTime), time: formatIstTime(limit) }),
-    isStale && t('common.lastUpdated', { age: formatAge(updatedAt, currentTime) }),
+    isOld && t('common.lastUpdated', { age: formatAge(updatedAt, currentTime) }),
     // The body of a zone is the same every day. That of a warning or a note is its content.
     advisory.type !== 'pfz' && advisory.body
-  ]
-
-  return sentences.filter(Boolean).join('. ')
+  ])
 }

@@ -1,6 +1,6 @@
 import { BLOOM_SEVERITIES } from '@chakara/domain/advisories/advisory'
 import { isAdvisoryActive } from '@chakara/domain/advisories/validity'
-import { MAX_SAFETY_DATA_AGE_MS } from '@chakara/domain/safety/safetyStatus'
+import { isDataTooOld } from '@chakara/domain/time/dataAge'
 import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
 import { buildAdvisoryHref } from '@features/Advisories/advisoryRoutes'
 import { formatValidity } from '@features/Advisories/validityText'
@@ -29,7 +29,7 @@ export function BloomCard({ result, currentTime }: { result: AdvisoriesResult; c
   const worstBloom = blooms.find(bloom => bloom.bloomSeverity === maxSeverity) ?? blooms[0]
 
   if (!worstBloom) {
-    const isTooOld = currentTime - result.receivedAt > MAX_SAFETY_DATA_AGE_MS
+    const isTooOld = isDataTooOld(result.receivedAt, currentTime)
     const title = t(isTooOld ? 'home.blooms.tooOld' : 'home.blooms.none')
     const details = [t('home.blooms.checked', { age: formatAge(result.receivedAt, currentTime) })]
 

@@ -1,7 +1,6 @@
 import { sortAdvisoriesByDistance } from '@chakara/domain/advisories/proximity'
 import { isAdvisoryActive } from '@chakara/domain/advisories/validity'
-import type { Forecast } from '@chakara/domain/weather/forecast'
-import { listRemainingHours } from '@chakara/domain/weather/forecastHours'
+import type { HourlyForecast } from '@chakara/domain/weather/forecast'
 import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
 import { buildAdvisoryHref } from '@features/Advisories/advisoryRoutes'
 import type { AdvisoriesResult } from '@hooks/useAdvisories'
@@ -13,10 +12,10 @@ import { useTranslation } from 'react-i18next'
 
 import { SummaryCard } from './SummaryCard'
 
-type CurrentCardProps = { result: AdvisoriesResult; forecast: Forecast | null; currentTime: number }
+type CurrentCardProps = { result: AdvisoriesResult; currentHour: HourlyForecast | undefined; currentTime: number }
 
 /** Shows the region's nearest current advisory, or else the forecast current. */
-export function CurrentCard({ result, forecast, currentTime }: CurrentCardProps): ReactNode {
+export function CurrentCard({ result, currentHour, currentTime }: CurrentCardProps): ReactNode {
   const { t } = useTranslation()
   const { formatCurrentSpeed, formatCompassPoint, formatDistance } = useMeasurementFormat()
   const { regionId, landingCentre } = useViewedRegion()
@@ -25,7 +24,6 @@ export function CurrentCard({ result, forecast, currentTime }: CurrentCardProps)
     advisory => advisory.type === 'current' && advisory.region === regionId && isAdvisoryActive(advisory, currentTime)
   )
   const [nearest] = sortAdvisoriesByDistance(advisories, landingCentre)
-  const [currentHour] = listRemainingHours(forecast?.series.hourly ?? [], currentTime)
   const { currentSpeedKn = null, currentDirDeg = null } = nearest?.advisory ?? currentHour ?? {}
   if (!nearest && currentSpeedKn === null) return null
 

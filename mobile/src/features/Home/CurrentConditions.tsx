@@ -23,14 +23,14 @@ export function CurrentConditions({ hour, position, currentTime }: CurrentCondit
         <Figure
           size="figure"
           appearance="onBrand"
-          label={t('home.weather.wind')}
+          label={t('weather.field.wind')}
           measurement={formatSpeed(hour.windSpeedMps)}
         />
         {hour.windDirDeg !== null && (
           <View style={styles.direction}>
             <FlowArrow directionDeg={hour.windDirDeg} convention="from" color="onBrandMuted" size={18} />
             <AppText variant="small" color="onBrandMuted" style={styles.directionText}>
-              {t('home.weather.windDirection', { direction: formatCompassPoint(hour.windDirDeg) })}
+              {t('weather.value.from', { direction: formatCompassPoint(hour.windDirDeg) })}
             </AppText>
           </View>
         )}
@@ -39,7 +39,7 @@ export function CurrentConditions({ hour, position, currentTime }: CurrentCondit
         <Figure
           size="figure"
           appearance="onBrand"
-          label={t('home.weather.waves')}
+          label={t('weather.field.waves')}
           measurement={formatMetres(hour.waveHeightM, 1)}
         />
         {hour.wavePeriodS !== null && (
@@ -51,7 +51,7 @@ export function CurrentConditions({ hour, position, currentTime }: CurrentCondit
       <View style={styles.symbol}>
         <WeatherSymbolIcon symbol={hour.symbol} time={currentTime} position={position} size={42} color="onBrand" />
         <AppText variant="small" color="onBrandMuted" maxFontSizeMultiplier={1.2}>
-          {buildMeasurement(formatNumber(hour.temperatureC, 0), '°C').text}
+          {buildMeasurement(formatNumber(hour.temperatureC, 0), t('weather.unit.celsius')).text}
         </AppText>
       </View>
     </View>

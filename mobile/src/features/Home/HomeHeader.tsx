@@ -3,6 +3,7 @@ import { AppText } from '@components/Elements/AppText'
 import { Icon } from '@components/Elements/Icon'
 import { Select } from '@components/Form/Select'
 import { SPACING } from '@constants/layout'
+import { joinFacts } from '@features/Advisories/factText'
 import { useLastUpdatedText } from '@hooks/useLastUpdatedText'
 import { useRegionOptions } from '@hooks/useRegionOptions'
 import { useTimeFormat } from '@hooks/useTimeFormat'
@@ -49,7 +50,7 @@ export function HomeHeader({ currentTime, updatedAt, children }: HomeHeaderProps
           <Icon icon={ChevronDown} color="onBrand" />
         </View>
         <AppText variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>
-          {[formatDate(currentTime), lastUpdatedText].filter(Boolean).join(' · ')}
+          {joinFacts([formatDate(currentTime), lastUpdatedText])}
         </AppText>
       </Select>
       <IconButton

@@ -1,5 +1,5 @@
-import { findRegionIdsAt } from '@chakara/domain/regions/regions'
-import { toEpochMs } from '@chakara/domain/time/ist'
+import { listSafetyRegionIds } from '@chakara/domain/safety/safetyRegions'
+import { listRemainingHours } from '@chakara/domain/weather/forecastHours'
 import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import { Screen } from '@components/Layout/Screen'
 import { LocationPrompt } from '@components/States/LocationPrompt'
@@ -7,14 +7,15 @@ import { StaleDataBar } from '@components/States/StaleDataBar'
 import { SPACING } from '@constants/layout'
 import { BoundaryCoverageNotice } from '@features/Boundary/BoundaryCoverageNotice'
 import { SafetyBanner } from '@features/Safety/SafetyBanner'
+import { useIsClockWrong } from '@features/Safety/useIsClockWrong'
 import { TideSummaryCard } from '@features/Tides/TideSummaryCard'
+import { useTides } from '@features/Tides/useTides'
 import { useForecastLocation } from '@features/Weather/useForecastLocation'
 import { useAdvisories } from '@hooks/useAdvisories'
 import { createStyleHook } from '@hooks/useAppearance'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useForecast } from '@hooks/useForecast'
 import { useRefreshControl } from '@hooks/useRefreshControl'
-import { useTides } from '@features/Tides/useTides'
 import { useViewedRegion } from '@hooks/useViewedRegion'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -40,12 +41,11 @@ export function HomeScreen(): ReactNode {
     Promise.all([weather.refresh(), advisories.refresh(), tides.refresh()])
   )
 
-  // A boat in another region's waters also needs that region's warnings.
-  const boatRegionIds = location.kind === 'position' ? findRegionIdsAt(location.position) : []
-  const warningRegionIds = [...new Set([regionId, ...boatRegionIds])]
-  const updateTimes = [weather.forecast?.fetchedAt, advisories.receivedAt].flatMap(time =>
-    time ? toEpochMs(time) : []
-  )
+  const warningRegionIds = listSafetyRegionIds(regionId, location.kind === 'position' ? location.position : null)
+  // With a wrong clock, the row of the current hour is unknown.
+  const remainingHours = useIsClockWrong() ? [] : listRemainingHours(weather.forecast?.series.hourly ?? [], currentTime)
+  const [currentHour] = remainingHours
+  const updateTimes = [weather.updatedAt, advisories.updatedAt].filter(time => time !== null)
   const updatedAt = updateTimes.length > 0 ? Math.min(...updateTimes) : null
   const failedState = [advisories.requestState, weather.requestState].find(
     state => state === 'offline' || state === 'failed'
@@ -55,16 +55,27 @@ export function HomeScreen(): ReactNode {
     <Screen background="brand" isBottomInsetHandled>
       <ScrollView refreshControl={refreshControl} contentContainerStyle={styles.content}>
         <HomeHeader currentTime={currentTime} updatedAt={failedState ? null : updatedAt}>
-          <SpokenSummaryButton position={location.position} warningRegionIds={warningRegionIds} updatedAt={updatedAt} />
+          <SpokenSummaryButton
+            position={location.position}
+            warningRegionIds={warningRegionIds}
+            currentHour={currentHour}
+            tideEvents={tides.events}
+            updatedAt={updatedAt}
+          />
         </HomeHeader>
-        <WeatherSummary weather={weather} locationName={location.name} currentTime={currentTime} />
+        <WeatherSummary
+          weather={weather}
+          remainingHours={remainingHours}
+          locationName={location.name}
+          currentTime={currentTime}
+        />
         {failedState && <StaleDataBar requestState={failedState} updatedAt={updatedAt} />}
         <SafetyBanner position={location.position} regionIds={warningRegionIds} />
         <View style={styles.cards}>
           <ZoneCard result={advisories} currentTime={currentTime} />
           <TideSummaryCard />
           <BloomCard result={advisories} currentTime={currentTime} />
-          <CurrentCard result={advisories} forecast={weather.forecast} currentTime={currentTime} />
+          <CurrentCard result={advisories} currentHour={currentHour} currentTime={currentTime} />
           <LocationPrompt message={t('home.locationPrompt')} />
           <BoundaryCoverageNotice regionId={regionId} />
         </View>

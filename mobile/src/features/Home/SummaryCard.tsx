@@ -1,10 +1,15 @@
 import { AppText } from '@components/Elements/AppText'
 import { IconTile } from '@components/Elements/IconTile'
 import { ListRow } from '@components/Layout/ListRow'
+import { joinFacts } from '@features/Advisories/factText'
 import { type Href, useRouter } from 'expo-router'
 import type { ComponentProps, ReactNode } from 'react'
 
-type SummaryCardProps = ComponentProps<typeof IconTile> & { href: Href; title: string; details: (string | null)[] }
+type SummaryCardProps = ComponentProps<typeof IconTile> & {
+  href: Href
+  title: string
+  details: (string | null | undefined)[]
+}
 
 export function SummaryCard({ href, title, details, ...tileProps }: SummaryCardProps): ReactNode {
   const router = useRouter()
@@ -13,7 +18,7 @@ export function SummaryCard({ href, title, details, ...tileProps }: SummaryCardP
     <ListRow variant="card" onPress={() => router.navigate(href)} leading={<IconTile {...tileProps} />}>
       <AppText isBold>{title}</AppText>
       <AppText variant="small" color="textMuted">
-        {details.filter(Boolean).join(' · ')}
+        {joinFacts(details)}
       </AppText>
     </ListRow>
   )

@@ -1,12 +1,15 @@
-import { listRemainingHours } from '@chakara/domain/weather/forecastHours'
+import type { HourlyForecast } from '@chakara/domain/weather/forecast'
 import { Touchable } from '@components/Buttons/Touchable'
 import { AppText } from '@components/Elements/AppText'
 import { Icon } from '@components/Elements/Icon'
 import { SkeletonBlock } from '@components/States/Skeleton'
 import { SPACING } from '@constants/layout'
+import { joinFacts } from '@features/Advisories/factText'
+import { useIsClockWrong } from '@features/Safety/useIsClockWrong'
 import type { ForecastResult } from '@hooks/useForecast'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { useRouter } from 'expo-router'
+import ClockAlert from 'lucide-react-native/icons/clock-alert'
 import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -15,27 +18,32 @@ import { StyleSheet, View } from 'react-native'
 import { CurrentConditions } from './CurrentConditions'
 import { WindOutlook } from './WindOutlook'
 
-type WeatherSummaryProps = { weather: ForecastResult; locationName: string; currentTime: number }
+type WeatherSummaryProps = {
+  weather: ForecastResult
+  remainingHours: HourlyForecast[]
+  locationName: string
+  currentTime: number
+}
 
-export function WeatherSummary({ weather, locationName, currentTime }: WeatherSummaryProps): ReactNode {
+export function WeatherSummary({ weather, remainingHours, locationName, currentTime }: WeatherSummaryProps): ReactNode {
   const { forecast, offsetKm, requestState } = weather
   const { t } = useTranslation()
   const router = useRouter()
   const { formatDistance } = useMeasurementFormat()
-  const remainingHours = listRemainingHours(forecast?.series.hourly ?? [], currentTime)
+  const isClockWrong = useIsClockWrong()
   const [currentHour] = remainingHours
   const openWeather = (): void => router.navigate('/weather')
 
   if (forecast && currentHour) {
     const origin =
-      offsetKm === null ? locationName : t('home.weather.offset', { distance: formatDistance(offsetKm).text })
+      offsetKm === null ? locationName : t('weather.location.offset', { distance: formatDistance(offsetKm).text })
 
     return (
       <Touchable onPress={openWeather} style={styles.summary}>
         <CurrentConditions hour={currentHour} position={forecast} currentTime={currentTime} />
         <WindOutlook remainingHours={remainingHours} />
         <AppText variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>
-          {`${origin} · ${t('home.weather.credit', { source: forecast.source })}`}
+          {joinFacts([origin, t('home.weather.credit', { source: forecast.source })])}
         </AppText>
       </Touchable>
     )
@@ -53,15 +61,17 @@ export function WeatherSummary({ weather, locationName, currentTime }: WeatherSu
     )
   }
 
+  const forecastTitle = t(forecast ? 'weather.unavailable.endedTitle' : 'weather.unavailable.title')
+
   return (
     <Touchable onPress={openWeather} style={[styles.summary, styles.row, styles.unavailable]}>
-      <Icon icon={CloudOff} color="onBrandMuted" size={40} />
+      <Icon icon={isClockWrong ? ClockAlert : CloudOff} color="onBrandMuted" size={40} />
       <View style={styles.texts}>
         <AppText variant="heading" color="onBrand">
-          {t(forecast ? 'home.weather.ended' : 'home.weather.unavailable')}
+          {isClockWrong ? t('safety.clockWrong.title') : forecastTitle}
         </AppText>
         <AppText variant="small" color="onBrandMuted">
-          {t('home.weather.unavailableHint')}
+          {t(isClockWrong ? 'safety.clockWrong.detail' : 'home.weather.unavailableHint')}
         </AppText>
       </View>
     </Touchable>

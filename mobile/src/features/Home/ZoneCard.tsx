@@ -5,6 +5,7 @@ import { IconTile } from '@components/Elements/IconTile'
 import { ListRow } from '@components/Layout/ListRow'
 import { SkeletonBlock } from '@components/States/Skeleton'
 import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
+import { joinFacts } from '@features/Advisories/factText'
 import { useEmptyExplanation } from '@features/Advisories/useEmptyExplanation'
 import type { AdvisoriesResult } from '@hooks/useAdvisories'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
@@ -55,7 +56,10 @@ export function ZoneCard({ result, currentTime }: { result: AdvisoriesResult; cu
             })}
           </AppText>
           <AppText variant="caption" color="textMuted">
-            {`${t('home.zones.origin', { landingCentre: landingCentre.name })} · ${nearestZone.advisory.sourceAgency}`}
+            {joinFacts([
+              t('advisories.detail.origin', { landingCentre: landingCentre.name }),
+              nearestZone.advisory.sourceAgency
+            ])}
           </AppText>
         </>
       )}

@@ -62,14 +62,14 @@ export function AdvisorySheet({ onHeightChange, onClose, ...locatedAdvisory }: A
             <Button
               variant="secondary"
               label={t('map.details')}
-              onPress={() => router.push(buildAdvisoryHref(advisory))}
+              onPress={() => router.navigate(buildAdvisoryHref(advisory))}
               style={styles.action}
             />
             {isZone && (
               <Button
                 icon={Route}
                 label={t('map.planTrip')}
-                onPress={() => router.push(buildTripPlanHref(advisory))}
+                onPress={() => router.navigate(buildTripPlanHref(advisory))}
                 style={styles.action}
               />
             )}

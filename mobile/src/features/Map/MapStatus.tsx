@@ -1,16 +1,17 @@
 import type { RegionId } from '@chakara/domain/regions/regions'
+import { findWarning } from '@chakara/domain/safety/safetyStatus'
 import { AppText } from '@components/Elements/AppText'
 import { Notice } from '@components/States/Notice'
 import { StaleDataBar } from '@components/States/StaleDataBar'
 import { SPACING } from '@constants/layout'
-import { isAdvisoryCounted } from '@features/Advisories/advisoryCategories'
 import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
 import { buildAdvisoryHref } from '@features/Advisories/advisoryRoutes'
 import { joinFacts } from '@features/Advisories/factText'
-import { useDataAge } from '@features/Advisories/useDataAge'
 import { useEmptyExplanation } from '@features/Advisories/useEmptyExplanation'
 import { formatValidity } from '@features/Advisories/validityText'
+import { ClockNotice } from '@features/Safety/ClockNotice'
 import type { AdvisoriesResult } from '@hooks/useAdvisories'
+import { useAgeSubtitle } from '@hooks/useAgeSubtitle'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import { useRouter } from 'expo-router'
 import type { ReactNode } from 'react'
@@ -25,34 +26,31 @@ export function MapStatus({ result, regionId }: { result: AdvisoriesResult; regi
   const { t } = useTranslation()
   const router = useRouter()
   const currentTime = useCurrentTime()
-  const { updatedAt, subtitle } = useDataAge(result)
+  const subtitle = useAgeSubtitle(result)
   const explanation = useEmptyExplanation('pfz', result, regionId, currentTime)
   const isFetching = requestState === 'fetching'
   const ageText = isFetching ? t('map.updating') : subtitle
-  const [warning] = advisories
-    .filter(
-      advisory =>
-        advisory.type === 'warning' && advisory.region === regionId && isAdvisoryCounted(advisory, currentTime)
-    )
-    .sort((first, second) => Date.parse(first.validFrom) - Date.parse(second.validFrom))
+  const regionAdvisories = advisories.filter(({ region }) => region === regionId)
+  const warning = findWarning(regionAdvisories, currentTime)
 
   return (
     <>
       <FloatingCard isCompact>
-        <StaleDataBar requestState={requestState} updatedAt={updatedAt} />
+        <StaleDataBar requestState={requestState} updatedAt={result.updatedAt} />
         {ageText && (
           <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.age}>
             {ageText}
           </AppText>
         )}
       </FloatingCard>
+      <ClockNotice />
       {warning && (
         <FloatingCard>
           <Notice
             tone="danger"
             icon={ADVISORY_ICONS.warning}
             message={joinFacts([warning.title, formatValidity(t, warning, currentTime)])}
-            action={{ label: t('map.details'), onPress: () => router.push(buildAdvisoryHref(warning)) }}
+            action={{ label: t('map.details'), onPress: () => router.navigate(buildAdvisoryHref(warning)) }}
           />
         </FloatingCard>
       )}
@@ -62,7 +60,7 @@ export function MapStatus({ result, regionId }: { result: AdvisoriesResult; regi
             tone="primary"
             icon={explanation.icon}
             message={explanation.title}
-            action={{ label: t('map.details'), onPress: () => router.push('/advisories') }}
+            action={{ label: t('map.details'), onPress: () => router.navigate('/advisories') }}
           />
         </FloatingCard>
       )}

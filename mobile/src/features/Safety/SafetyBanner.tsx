@@ -38,6 +38,7 @@ const APPEARANCES: Record<SafetyStatus['kind'], { tone: Tone; icon: LucideIcon }
   thunderstorm: { tone: 'caution', icon: CloudLightning },
   highBloom: { tone: 'bloom', icon: TriangleAlert },
   noData: { tone: 'neutral', icon: CircleQuestionMark },
+  clockWrong: { tone: 'caution', icon: ClockAlert },
   tooOld: { tone: 'caution', icon: ClockAlert },
   wavesMissing: { tone: 'neutral', icon: CircleQuestionMark },
   noWarnings: { tone: 'neutral', icon: Eye }
@@ -57,7 +58,7 @@ export function SafetyBanner({ position, regionIds, weatherHref = '/weather' }: 
   const { formatSpeed, formatMetres } = useMeasurementFormat()
   const { formatAge } = useTimeFormat()
   const currentTime = useCurrentTime()
-  const { status, forecastFetchedAt, isFetching } = useSafetyStatus(position, regionIds, currentTime)
+  const { status, forecastUpdatedAt, isFetching } = useSafetyStatus(position, regionIds, currentTime)
 
   const unitFormat: UnitFormat = {
     formatSpeed: speedMps => formatSpeed(speedMps).text,
@@ -66,14 +67,14 @@ export function SafetyBanner({ position, regionIds, weatherHref = '/weather' }: 
   const { title, detail } = describeSafetyStatus(t, unitFormat, status, currentTime)
   const isChecking = status.kind === 'noData' && isFetching
   const isFromOldForecast =
-    'startTime' in status && forecastFetchedAt !== undefined && isDataOld(forecastFetchedAt, currentTime)
+    'startTime' in status && forecastUpdatedAt !== null && isDataOld(forecastUpdatedAt, currentTime)
   const { tone, icon } = APPEARANCES[status.kind]
   const { foreground, background } = TONES[tone]
 
   return (
     <Touchable
       aria-live="polite"
-      onPress={() => router.push('advisory' in status ? buildAdvisoryHref(status.advisory) : weatherHref)}
+      onPress={() => router.navigate('advisory' in status ? buildAdvisoryHref(status.advisory) : weatherHref)}
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Icon icon={icon} color={foreground} size={26} />
@@ -88,7 +89,7 @@ export function SafetyBanner({ position, regionIds, weatherHref = '/weather' }: 
         )}
         {isFromOldForecast && (
           <AppText variant="small" color={foreground}>
-            {t('safety.forecastAge', { age: formatAge(forecastFetchedAt, currentTime) })}
+            {t('safety.forecastAge', { age: formatAge(forecastUpdatedAt, currentTime) })}
           </AppText>
         )}
       </View>

@@ -1,11 +1,12 @@
 import type { SafetyStatus } from '@chakara/domain/safety/safetyStatus'
 import type { WeatherHazard } from '@chakara/domain/safety/weatherHazards'
+import { joinFacts } from '@features/Advisories/factText'
 import { formatValidity } from '@features/Advisories/validityText'
 import { formatAdvisoryTitle } from '@locales/advisoryTitle'
 import { createTimeFormat } from '@locales/timeFormat'
 import type { TFunction } from 'i18next'
 
-export type SafetyText = { title: string; detail: string }
+type SafetyText = { title: string; detail: string }
 
 /** The banner passes abbreviated units, and read-aloud passes whole words. */
 export type UnitFormat = { formatSpeed: (speedMps: number) => string; formatMetres: (lengthM: number) => string }
@@ -47,13 +48,15 @@ export function describeSafetyStatus(
         formatValidity(t, advisory, currentTime)
       ]
 
-      return { title: advisory.title, detail: facts.join(' · ') }
+      return { title: advisory.title, detail: joinFacts(facts) }
     }
     case 'highBloom': {
       const facts = [formatAdvisoryTitle(t, status.advisory), formatValidity(t, status.advisory, currentTime)]
 
-      return { title: t('safety.highBloom'), detail: facts.join(' · ') }
+      return { title: t('safety.highBloom'), detail: joinFacts(facts) }
     }
+    case 'clockWrong':
+      return { title: t('safety.noData.title'), detail: t('safety.clockWrong.title') }
     case 'noData':
     case 'tooOld':
       return { title: t(`safety.${status.kind}.title`), detail: t(`safety.${status.kind}.detail`) }

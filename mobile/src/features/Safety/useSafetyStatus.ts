@@ -4,15 +4,18 @@ import { assessSafety, type SafetyStatus } from '@chakara/domain/safety/safetySt
 import { useAdvisories } from '@hooks/useAdvisories'
 import { useForecast } from '@hooks/useForecast'
 
-type SafetyResult = { status: SafetyStatus; forecastFetchedAt: string | undefined; isFetching: boolean }
+import { useIsClockWrong } from './useIsClockWrong'
+
+type SafetyResult = { status: SafetyStatus; forecastUpdatedAt: number | null; isFetching: boolean }
 
 export function useSafetyStatus(position: Position, regionIds: readonly RegionId[], currentTime: number): SafetyResult {
-  const { forecast, requestState: forecastState } = useForecast(position)
+  const { forecast, updatedAt, requestState: forecastState } = useForecast(position)
   const { advisories, oldestReceivedAt, requestState: advisoryState } = useAdvisories(regionIds)
+  const isClockWrong = useIsClockWrong()
 
   return {
-    status: assessSafety({ forecast, advisories, advisoriesReceivedAt: oldestReceivedAt }, currentTime),
-    forecastFetchedAt: forecast?.fetchedAt,
+    status: assessSafety({ forecast, advisories, advisoriesReceivedAt: oldestReceivedAt, isClockWrong }, currentTime),
+    forecastUpdatedAt: updatedAt,
     isFetching: forecastState === 'fetching' || advisoryState === 'fetching'
   }
 }

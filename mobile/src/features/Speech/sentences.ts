@@ -1,4 +1,9 @@
 /** Ends each phrase with a full stop, at which a voice pauses, and replaces "·", which a voice would read out. */
-export function joinSentences(phrases: readonly string[]): string {
-  return phrases.map(phrase => `${phrase.replaceAll(' · ', ', ').replace(/[.।]$/, '')}.`).join(' ')
+export function joinSentences(phrases: (string | null | false)[]): string {
+  return phrases
+    .flatMap(phrase => phrase || [])
+    .map(phrase => (/[.!?।]$/.test(phrase) ? phrase : `${phrase}.`))
+    .join(' ')
+    .replaceAll(/\s/g, ' ')
+    .replaceAll(' · ', ', ')
 }

@@ -16,7 +16,7 @@ export function TideNote({ note }: { note: Advisory }): ReactNode {
       tone="caution"
       icon={TriangleAlert}
       message={`${formatAdvisoryTitle(t, note)} · ${note.sourceAgency}`}
-      action={{ label: t('tides.readNote'), onPress: () => router.push(buildAdvisoryHref(note)) }}
+      action={{ label: t('tides.readNote'), onPress: () => router.navigate(buildAdvisoryHref(note)) }}
       isFullWidth
     />
   )

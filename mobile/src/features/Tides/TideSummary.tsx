@@ -4,6 +4,7 @@ import { listNextTides } from '@chakara/domain/tides/tideDays'
 import { AppText } from '@components/Elements/AppText'
 import { Icon } from '@components/Elements/Icon'
 import { SPACING } from '@constants/layout'
+import { joinFacts } from '@features/Advisories/factText'
 import ChevronRight from 'lucide-react-native/icons/chevron-right'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -38,7 +39,7 @@ export function TideSummary({ stationName, distanceText, events, currentTime }: 
         {state && <MiniTideCurve events={events} currentTime={currentTime} currentHeightM={state.heightM} />}
       </View>
       <AppText variant="caption" color="textMuted">
-        {[distanceText, ...sources].join(' · ')}
+        {joinFacts([distanceText, ...sources])}
       </AppText>
     </View>
   )

@@ -6,8 +6,10 @@ import { LocationPrompt } from '@components/States/LocationPrompt'
 import { RetryButton } from '@components/States/RetryButton'
 import { SkeletonBlock, SkeletonList } from '@components/States/Skeleton'
 import { StaleDataBar } from '@components/States/StaleDataBar'
+import { joinFacts } from '@features/Advisories/factText'
+import { ClockNotice } from '@features/Safety/ClockNotice'
+import { useAgeSubtitle } from '@hooks/useAgeSubtitle'
 import { useCurrentTime } from '@hooks/useCurrentTime'
-import { useLastUpdatedText } from '@hooks/useLastUpdatedText'
 import { useRefreshControl } from '@hooks/useRefreshControl'
 import { useViewedRegion } from '@hooks/useViewedRegion'
 import { type ReactNode, useState } from 'react'
@@ -27,21 +29,19 @@ export function TidesScreen(): ReactNode {
   const { regionId } = useViewedRegion()
   const [selectedStationId, setSelectedStationId] = useState<string>()
   const tides = useTides(currentTime, selectedStationId)
-  const { status, station, events, receivedAt, requestState } = tides
+  const { status, station, events, updatedAt, requestState } = tides
   const { notes, refreshNotes } = useTideNotes(station?.region ?? regionId, currentTime)
   const refresh = (): Promise<unknown> => Promise.all([tides.refresh(), refreshNotes()])
   const refreshControl = useRefreshControl(refresh)
-  const lastUpdatedText = useLastUpdatedText(receivedAt)
-  // In these states, StaleDataBar shows the age.
-  const isStale = requestState === 'offline' || requestState === 'failed'
-  const subtitle = [station?.source, !isStale && lastUpdatedText].filter(Boolean).join(' · ')
+  const subtitle = joinFacts([station?.source, useAgeSubtitle(tides)])
   const isChoiceNeeded = !station && tides.selectableStations.length > 0
 
   return (
     <Screen>
       <ScreenHeader title={t('tides.title')} subtitle={subtitle || undefined} />
-      {receivedAt !== null && <StaleDataBar requestState={requestState} updatedAt={receivedAt} />}
+      {updatedAt !== null && <StaleDataBar requestState={requestState} updatedAt={updatedAt} />}
       <ScrollView contentContainerStyle={styles.content} refreshControl={refreshControl}>
+        <ClockNotice />
         <LocationPrompt message={t('tides.locationDenied', { region: t(`regions.${regionId}`) })} isFullWidth />
         {notes.map(note => (
           <TideNote key={note.id} note={note} />

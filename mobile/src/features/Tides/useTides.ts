@@ -3,6 +3,7 @@ import { listSelectableStations, rankTideStations } from '@chakara/domain/tides/
 import type { TideEvent, TideStation } from '@chakara/domain/tides/tide'
 import { listNextTides } from '@chakara/domain/tides/tideDays'
 import { useForecastLocation } from '@features/Weather/useForecastLocation'
+import { useIsPositionAwaited } from '@hooks/useIsPositionAwaited'
 import { useLocationAccess } from '@hooks/useLocationAccess'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { type RequestState, useRequestState } from '@hooks/useRequestState'
@@ -20,7 +21,7 @@ export type TidesResult = {
   /** Nearest first. */
   selectableStations: WithDistance<TideStation>[]
   events: TideEvent[]
-  receivedAt: number | null
+  updatedAt: number | null
   requestState: RequestState
   /** "26.1 km from you" */
   formatStationDistance: (station: WithDistance<TideStation>) => string
@@ -33,6 +34,7 @@ export function useTides(currentTime: number, selectedStationId?: string): Tides
   const { formatDistance } = useMeasurementFormat()
   const session = useSession()
   const { access } = useLocationAccess()
+  const isPositionAwaited = useIsPositionAwaited()
   const { regionId, landingCentre } = useViewedRegion()
   const { kind, position } = useForecastLocation()
   const search = {
@@ -49,7 +51,7 @@ export function useTides(currentTime: number, selectedStationId?: string): Tides
   const eventResults = useQueries({
     queries: candidates.map(({ id }, index) => ({
       ...createTideQuery(session, id),
-      enabled: index === 0 && access !== 'unknown'
+      enabled: index === 0 && !isPositionAwaited
     }))
   })
   const requestedResults = [stationResult, ...eventResults.slice(0, 1)]
@@ -62,7 +64,7 @@ export function useTides(currentTime: number, selectedStationId?: string): Tides
 
   function getStatus(): TidesResult['status'] {
     if (readyIndex >= 0) return 'ready'
-    if (requestState === 'fetching' || access === 'unknown') return 'loading'
+    if (requestState === 'fetching' || isPositionAwaited) return 'loading'
     if (stationResult.data && candidates.length === 0) return 'noStation'
 
     return response ? 'ended' : 'notDownloaded'
@@ -81,7 +83,7 @@ export function useTides(currentTime: number, selectedStationId?: string): Tides
     station: candidates[shownIndex] ?? null,
     selectableStations,
     events: response?.body.events ?? [],
-    receivedAt: response?.receivedAt ?? null,
+    updatedAt: response?.receivedAt ?? null,
     requestState,
     formatStationDistance,
     refresh: () => Promise.all(requestedResults.map(result => result.refetch()))

@@ -1,14 +1,13 @@
 import type { WeatherConditions } from '@chakara/domain/weather/forecast'
 import { AppText } from '@components/Elements/AppText'
 import { SPACING } from '@constants/layout'
+import { joinFacts } from '@features/Advisories/factText'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { ConditionBadges } from './ConditionBadges'
 import { useWeatherFormat } from './useWeatherFormat'
 import { WindValue } from './WindValue'
-
-const NO_BREAK_SPACE = '\u00A0'
 
 type ConditionSummaryProps = { conditions: WeatherConditions; leading?: ReactNode; children?: ReactNode }
 
@@ -25,7 +24,7 @@ export function ConditionSummary({ conditions, leading, children }: ConditionSum
       </View>
       {children}
       <AppText variant="caption" color="textMuted">
-        {values.map(value => value.replaceAll(' ', NO_BREAK_SPACE)).join(`${NO_BREAK_SPACE}· `)}
+        {joinFacts(values)}
       </AppText>
     </View>
   )

@@ -6,5 +6,5 @@ import { useTranslation } from 'react-i18next'
 export function StrongWindBadge(): ReactNode {
   const { t } = useTranslation()
 
-  return <Badge tone="caution" icon={Flag} label={t('weather.strongWind')} />
+  return <Badge tone="caution" icon={Flag} label={t('safety.hazard.strongWind')} />
 }

@@ -2,6 +2,7 @@ import { listRemainingHours } from '@chakara/domain/weather/forecastHours'
 import { LocationPrompt } from '@components/States/LocationPrompt'
 import { Notice } from '@components/States/Notice'
 import { StaleDataBar } from '@components/States/StaleDataBar'
+import { ClockNotice } from '@features/Safety/ClockNotice'
 import { useCurrentTime } from '@hooks/useCurrentTime'
 import type { ForecastResult } from '@hooks/useForecast'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
@@ -30,10 +31,11 @@ export function WeatherContent({
   const { t } = useTranslation()
   const { formatDistance } = useMeasurementFormat()
   const currentTime = useCurrentTime()
-  const { forecast, offsetKm, requestState, refresh } = result
+  const { forecast, offsetKm, updatedAt, requestState, refresh } = result
 
   const notices = (
     <>
+      <ClockNotice />
       <LocationPrompt message={t('weather.location.denied')} isFullWidth />
       {isPositionPending && (
         <Notice
@@ -48,7 +50,7 @@ export function WeatherContent({
 
   return (
     <>
-      {forecast && <StaleDataBar requestState={requestState} updatedAt={forecast.fetchedAt} />}
+      {forecast && <StaleDataBar requestState={requestState} updatedAt={updatedAt} />}
       {forecast && listRemainingHours(forecast.series.hourly, currentTime).length > 0 ? (
         <ForecastView forecast={forecast} currentTime={currentTime} refresh={refresh}>
           {notices}

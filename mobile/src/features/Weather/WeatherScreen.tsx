@@ -4,8 +4,9 @@ import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import { Screen } from '@components/Layout/Screen'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { EmptyState } from '@components/States/EmptyState'
+import { joinFacts } from '@features/Advisories/factText'
+import { useAgeSubtitle } from '@hooks/useAgeSubtitle'
 import { useForecast } from '@hooks/useForecast'
-import { useLastUpdatedText } from '@hooks/useLastUpdatedText'
 import MapPin from 'lucide-react-native/icons/map-pin'
 import MapPinX from 'lucide-react-native/icons/map-pin-x'
 import { type ReactNode, useState } from 'react'
@@ -20,10 +21,7 @@ export function WeatherScreen(): ReactNode {
   const { location, isZoneMissing, isPositionPending, selectLocation } = useSelectedLocation()
   const result = useForecast(location.position)
   const [isSheetOpen, setIsSheetOpen] = useState(false)
-  const lastUpdatedText = useLastUpdatedText(result.forecast?.fetchedAt ?? null)
-  // In these states, StaleDataBar shows the age.
-  const isStale = result.requestState === 'offline' || result.requestState === 'failed'
-  const subtitle = lastUpdatedText && !isStale ? `${location.name} · ${lastUpdatedText}` : location.name
+  const subtitle = joinFacts([location.name, useAgeSubtitle(result)])
   const openSheet = (): void => setIsSheetOpen(true)
 
   return (

@@ -1,5 +1,5 @@
 import type { WeatherConditions, WeatherSymbol } from '@chakara/domain/weather/forecast'
-import { isStrongWind } from '@chakara/domain/weather/thresholds'
+import { classifyWaves, isStrongWind } from '@chakara/domain/weather/thresholds'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { formatNumber, MISSING_VALUE } from '@locales/measurementFormat'
 import { useTranslation } from 'react-i18next'
@@ -48,9 +48,11 @@ export function useWeatherFormat(): WeatherFormat {
       formatRain(conditions.precipitationMm),
       formatPressure(conditions.pressureHpa)
     ],
-    describeConditions: conditions =>
-      [
-        ...(isStrongWind(conditions.windSpeedMps) ? [t('weather.strongWind')] : []),
+    describeConditions(conditions) {
+      const waveHazard = classifyWaves(conditions.waveHeightM)
+      const phrases = [
+        isStrongWind(conditions.windSpeedMps) && t('safety.hazard.strongWind'),
+        waveHazard && t(`safety.hazard.${waveHazard}`),
         formatSymbol(conditions.symbol),
         t('weather.value.wind', { speed: formatSpeed(conditions.windSpeedMps).text }),
         formatFlow(conditions.windDirDeg, 'from'),
@@ -58,6 +60,9 @@ export function useWeatherFormat(): WeatherFormat {
         formatWaves(conditions.waveHeightM),
         t('weather.value.rain', { amount: formatRain(conditions.precipitationMm) }),
         formatPressure(conditions.pressureHpa)
-      ].join(', ')
+      ]
+
+      return phrases.filter(Boolean).join(', ')
+    }
   }
 }

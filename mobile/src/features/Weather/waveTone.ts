@@ -1,8 +1,9 @@
-import { HIGH_WAVE_HEIGHT_M, ROUGH_WAVE_HEIGHT_M } from '@chakara/domain/weather/thresholds'
+import { classifyWaves } from '@chakara/domain/weather/thresholds'
 
-/** Returns `null` below the level of a high-wave watch. */
+export const WAVE_TONES = { highWaves: 'danger', roughSea: 'caution' } as const
+
 export function getWaveTone(waveHeightM: number | null): 'danger' | 'caution' | null {
-  if (waveHeightM === null || waveHeightM < ROUGH_WAVE_HEIGHT_M) return null
+  const waveHazard = classifyWaves(waveHeightM)
 
-  return waveHeightM < HIGH_WAVE_HEIGHT_M ? 'caution' : 'danger'
+  return waveHazard && WAVE_TONES[waveHazard]
 }

@@ -2,21 +2,14 @@ export const home = {
   help: 'Emergency help',
   locationPrompt: 'Turn on location for the weather and tides where you are.',
   weather: {
-    wind: 'Wind',
-    waves: 'Waves',
-    windDirection: 'from {{direction}}',
     wavePeriod: 'every {{seconds}} s',
-    offset: 'Forecast for a point {{distance}} away',
     credit: 'Weather data by {{source}}',
-    unavailable: 'No forecast available offline',
-    ended: 'The saved forecast has ended',
     unavailableHint: 'You need a signal to get a new one.'
   },
   zones: {
     count_one: '{{count}} fishing zone',
     count_other: '{{count}} fishing zones',
-    nearest: 'Nearest {{distance}}, {{direction}}',
-    origin: 'From {{landingCentre}}'
+    nearest: 'Nearest {{distance}}, {{direction}}'
   },
   blooms: {
     count_one: '{{count}} algal bloom',

@@ -18,6 +18,10 @@ export const safety = {
   highBloom: 'Severe algal bloom',
   forecastAge: 'Forecast saved {{age}}',
   checking: 'Checking for warnings',
+  clockWrong: {
+    title: 'The phone’s clock seems wrong',
+    detail: 'Weather, tides and warnings may be for another time. Check the phone’s date, time and time zone.'
+  },
   noData: { title: 'Cannot check for warnings', detail: 'The forecast or the official warnings are not downloaded.' },
   tooOld: { title: 'Data too old to tell', detail: 'There may be new warnings. Listen to the radio.' },
   wavesMissing: { title: 'The wave forecast is missing', detail: 'No other warnings as of {{time}}' },

@@ -1,9 +1,6 @@
 export const weather = {
   title: 'Weather',
   credit: 'Weather data by {{source}}. Times are IST.',
-  strongWind: 'Strong wind',
-  roughSea: 'Rough sea',
-  highWaves: 'High waves',
   period: { label: 'Forecast period', hours: '48 hours', days: '7 days' },
   location: {
     choose: 'Choose a place',

@@ -72,11 +72,11 @@ describe('Advisory detail', () => {
     ['Plan a trip here', '/trip/new', { region: 'kerala' }],
     ['Weather at this zone', '/weather', {}]
   ])('passes the zone from "%s" to %s', async (label, pathname, parameters) => {
-    const push = jest.spyOn(router, 'push').mockImplementation(() => {})
+    const navigate = jest.spyOn(router, 'navigate').mockImplementation(() => {})
     const { advisory } = await renderDetail()
     await pressControl(label)
 
-    expect(push).toHaveBeenCalledWith({ pathname, params: { advisoryId: advisory.id, ...parameters } })
+    expect(navigate).toHaveBeenCalledWith({ pathname, params: { advisoryId: advisory.id, ...parameters } })
   })
 
   it('opens the Map with the advisory of another region selected', async () => {
@@ -131,7 +131,7 @@ describe('Advisory detail read aloud', () => {
 
     expect(await readAloud()).toBe(
       'Fishing zone. Off Munambam. 29.8 kilometres from Munambam, towards west, 270 degrees. 32 metres deep. ' +
-        'Valid until Today, 23:59'
+        'Valid until Today, 23:59.'
     )
   })
 
@@ -140,7 +140,7 @@ describe('Advisory detail read aloud', () => {
     await setOnline(false)
     await advanceTime(9 * HOUR_MS)
 
-    expect(await readAloud()).toMatch(/Last updated 9 hours ago$/)
+    expect(await readAloud()).toMatch(/Last updated 9 hours ago\.$/)
   })
 
   it('speaks the expiry first', async () => {

@@ -1,8 +1,8 @@
 import { HOUR_MS } from '@chakara/domain/time/durations'
-import { screen } from '@testing-library/react-native'
+import { fireEvent, screen } from '@testing-library/react-native'
 import { buildAdvisory } from '@testSupport/fixtures'
 import { renderApp } from '@testSupport/renderApp'
-import { advanceTime, pressControl, pullToRefresh, selectOption } from '@testSupport/userActions'
+import { advanceTime, flushUpdates, pressControl, pullToRefresh, selectOption } from '@testSupport/userActions'
 
 const buildPoint = (lon, lat) => ({ type: 'Point', coordinates: [lon, lat] })
 const buildNotice = reason => buildAdvisory({ type: 'no_pfz', geometry: null, reason, body: 'Next issue on Monday.' })
@@ -71,6 +71,17 @@ describe('Advisories', () => {
     await renderApp('/advisories', { advisories: [warning] })
 
     expect(screen.getAllByRole('button', { name: /^(Warnings|Fishing zones)/ })[0]).toHaveTextContent('Warnings 1')
+  })
+
+  it('opens one Advisory detail on a double press', async () => {
+    await renderApp('/advisories', { advisories: [buildAdvisory()] })
+    const row = getButton(/Off Munambam/)
+    fireEvent.press(row)
+    fireEvent.press(row)
+    await flushUpdates()
+    await pressControl('Back')
+
+    expect(screen.getByText('Nearest first, from Munambam')).toBeVisible()
   })
 
   it('replaces the list with an empty one on refresh', async () => {

@@ -57,6 +57,18 @@ describe('Home', () => {
     expect(app.api.listRequests('PUT /profile')).toEqual([])
   })
 
+  it('requests only the forecast of a position that arrives after 1.5 s', async () => {
+    // The unanswered request keeps the offline prefetch from starting.
+    const handlers = { 'GET /advisories': () => new Promise(() => {}) }
+    const app = await renderHome({ position: undefined, isLocationAllowed: true, handlers })
+
+    await advanceTime(1500)
+    await app.location.sendReading({ lat: 9.5, lon: 75.5 })
+    await advanceTime(1000)
+
+    expect(app.api.listRequests('GET /weather')).toMatchObject([{ query: { lat: '9.5', lon: '75.5' } }])
+  })
+
   it('replaces the zones with an empty list on pull to refresh', async () => {
     const app = await renderHome()
     app.api.advisories = []

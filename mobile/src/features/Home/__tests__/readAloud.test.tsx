@@ -48,6 +48,16 @@ describe('read aloud on Home', () => {
     expect(Speech.speak.mock.lastCall[0]).toMatch(/Last updated 9 hours ago\.$/)
   })
 
+  it('stops when another screen opens', async () => {
+    await renderHome()
+    await pressControl('Read aloud')
+    Speech.stop.mockClear()
+
+    await pressControl(/1 fishing zone/)
+
+    expect(Speech.stop).toHaveBeenCalledTimes(1)
+  })
+
   it('prefers a voice that works offline', async () => {
     await renderHome([
       { identifier: 'en-in-x-ene-network', language: 'en-IN' },

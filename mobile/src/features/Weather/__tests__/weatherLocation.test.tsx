@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native'
 import { buildAdvisory } from '@testSupport/fixtures'
 import { renderApp } from '@testSupport/renderApp'
-import { flushUpdates, pressControl } from '@testSupport/userActions'
+import { advanceTime, flushUpdates, pressControl } from '@testSupport/userActions'
 
 const AT_SEA = { lat: 9.512, lon: 75.488 }
 const zone = buildAdvisory({ title: 'Off Nattika' })
@@ -21,9 +21,10 @@ describe('the default location', () => {
       ...options,
       handlers: { 'GET /advisories': () => new Promise(() => {}) }
     })
+    await advanceTime(2000)
 
     expect(getSubtitle()).toHaveTextContent(`${expectedName} · Last updated just now`)
-    expect(api.listRequests('GET /weather').at(-1).query).toEqual(expectedQuery)
+    expect(api.listRequests('GET /weather')).toMatchObject([{ query: expectedQuery }])
   })
 
   it('is the landing centre of another viewed region', async () => {
