@@ -5,5 +5,7 @@ process.env.EXPO_ROUTER_DISABLE_NATIVE_TABS_MD = '1'
 
 const config = getDefaultConfig(__dirname)
 config.resolver.assetExts.push('pmtiles', 'pbf')
+// Without `module`, @hookform/resolvers/zod resolves to CommonJS and requires a second copy of react-hook-form.
+config.resolver.resolverMainFields = ['react-native', 'browser', 'module', 'main']
 
 module.exports = config
