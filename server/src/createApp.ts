@@ -1,6 +1,5 @@
 import compression from 'compression'
 import express, { type Express, type NextFunction, type Request, type Response } from 'express'
-import helmet from 'helmet'
 
 import { createAdvisoryRouter } from './advisories/routes'
 import { createAlertRouter } from './alerts/routes'
@@ -12,6 +11,7 @@ import { createHealthRouter } from './health/routes'
 import { createErrorHandler } from './http/errorHandler'
 import { HttpError } from './http/HttpError'
 import { createRequestLogger } from './http/requestLogger'
+import { createSecurityHeaderMiddleware } from './http/securityHeaders'
 import { createProfileRouter } from './profile/routes'
 import { createRecordRouter } from './records/routes'
 import { createTicketRouter } from './tickets/routes'
@@ -36,7 +36,7 @@ export function createApp(dependencies: AppDependencies): Express {
   const app = express()
   app.set('trust proxy', dependencies.trustProxy)
 
-  app.use(createRequestLogger(dependencies.logger), helmet(), compression(), disableHttpCaching)
+  app.use(createRequestLogger(dependencies.logger), createSecurityHeaderMiddleware(), compression(), disableHttpCaching)
   app.use(createHealthRouter(dependencies))
   app.use(createAuthRouter(dependencies, authenticate))
 

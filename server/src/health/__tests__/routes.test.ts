@@ -19,6 +19,7 @@ describe('GET /health', () => {
 
     expect((await api.get('/health')).headers).toMatchObject({
       'cache-control': 'no-store',
+      'content-security-policy': "default-src 'none';frame-ancestors 'none'",
       'strict-transport-security': expect.stringContaining('max-age='),
       'x-content-type-options': 'nosniff'
     })
