@@ -23,7 +23,7 @@ export type Typeface = {
   boldFamily: string
   /** Asset module ids by font family name, as `expo-font` takes them. */
   assets: Record<string, number>
-  /** Indian scripts have marks above and below the base line that need taller lines. */
+  /** Android clips a text to its lines, so each scale fits the highest and lowest vowel marks of that script. */
   lineHeightScale: number
 }
 
@@ -34,18 +34,18 @@ function defineTypeface(name: string, mediumAsset: number, boldAsset: number, li
   return { mediumFamily, boldFamily, assets: { [mediumFamily]: mediumAsset, [boldFamily]: boldAsset }, lineHeightScale }
 }
 
-const DEVANAGARI = defineTypeface('AnekDevanagari', AnekDevanagari_500Medium, AnekDevanagari_700Bold, 1.15)
+const DEVANAGARI = defineTypeface('AnekDevanagari', AnekDevanagari_500Medium, AnekDevanagari_700Bold, 1.2)
 
 /** Every typeface includes Latin letters and digits. */
 export const TYPEFACES: Record<LanguageCode, Typeface> = {
   en: defineTypeface('AnekLatin', AnekLatin_500Medium, AnekLatin_700Bold, 1),
   hi: DEVANAGARI,
-  gu: defineTypeface('AnekGujarati', AnekGujarati_500Medium, AnekGujarati_700Bold, 1.15),
+  gu: defineTypeface('AnekGujarati', AnekGujarati_500Medium, AnekGujarati_700Bold, 1.22),
   mr: DEVANAGARI,
-  kn: defineTypeface('AnekKannada', AnekKannada_500Medium, AnekKannada_700Bold, 1.2),
+  kn: defineTypeface('AnekKannada', AnekKannada_500Medium, AnekKannada_700Bold, 1.15),
   ml: defineTypeface('AnekMalayalam', AnekMalayalam_500Medium, AnekMalayalam_700Bold, 1.1),
   ta: defineTypeface('AnekTamil', AnekTamil_500Medium, AnekTamil_700Bold, 1.1),
-  te: defineTypeface('AnekTelugu', AnekTelugu_500Medium, AnekTelugu_700Bold, 1.2),
-  or: defineTypeface('NotoSansOriya', NotoSansOriya_500Medium, NotoSansOriya_700Bold, 1.2),
-  bn: defineTypeface('AnekBangla', AnekBangla_500Medium, AnekBangla_700Bold, 1.15)
+  te: defineTypeface('AnekTelugu', AnekTelugu_500Medium, AnekTelugu_700Bold, 1.33),
+  or: defineTypeface('NotoSansOriya', NotoSansOriya_500Medium, NotoSansOriya_700Bold, 1.15),
+  bn: defineTypeface('AnekBangla', AnekBangla_500Medium, AnekBangla_700Bold, 1.1)
 }
