@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next'
 import { StyleSheet, View } from 'react-native'
 
 import { Swatch, type SwatchProps } from './Swatch'
-import type { MapLayer, MapLayers } from './useMapLayers'
+import type { LayerId, MapLayers } from './useMapLayers'
 
 type LegendEntry = SwatchProps & { label: string; description?: string }
 
@@ -22,7 +22,7 @@ export function LayerSheet({ layers, onClose }: { layers: MapLayers; onClose: ()
   const { recordKeeping } = useProfile()
   const { regionId, landingCentre } = useViewedRegion()
 
-  const switchEntries: (LegendEntry & { layer: MapLayer })[] = [
+  const switchEntries: (LegendEntry & { layer: LayerId })[] = [
     { layer: 'pfz', shape: 'zone', color: 'pfz', label: t('advisories.category.pfz') },
     { layer: 'bloom', shape: 'area', color: 'bloom', label: t('advisories.category.bloom') },
     { layer: 'current', shape: 'arrow', color: 'current', label: t('advisories.category.current') },

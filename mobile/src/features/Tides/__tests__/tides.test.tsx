@@ -11,7 +11,9 @@ function renderTides(options) {
 }
 
 function listLabels(pattern) {
-  return screen.queryAllByLabelText(pattern).map(({ props }) => props['aria-label'] ?? props.accessibilityLabel)
+  return screen
+    .queryAllByLabelText(pattern)
+    .map(({ props }) => (props['aria-label'] ?? props.accessibilityLabel).replaceAll('\u00A0', ' '))
 }
 
 async function listStationOptions() {
