@@ -89,7 +89,7 @@ test('a new trip', async ({ phone, backend }) => {
   await captureScreen(phone, 'trip-drawing')
   await phone.pressControl('Done')
   await phone.pressControl(/Point 2/)
-  await captureFromText(phone, 'Leave', 'trip-waypoints')
+  await captureFromText(phone, 'Point 2', 'trip-waypoints')
   await phone.pressControl('Add point')
   await phone.typeText('Latitude', '9 75 N')
   await phone.typeText('Longitude', '76 02.5')

@@ -1,8 +1,8 @@
 import type { Position } from '../geo/position'
 import { type BoundaryProximity, calculateDistanceToAreaBeyondKm, findNearestBoundary } from './proximity'
 
-export const CAUTION_DISTANCE_KM = 10
-export const ALARM_DISTANCE_KM = 2
+const CAUTION_DISTANCE_KM = 10
+const ALARM_DISTANCE_KM = 2
 export const CONTINUOUS_WATCH_DISTANCE_KM = 30
 
 /** In ascending order of severity. `none` does not mean that a position is in Indian waters. */

@@ -7,7 +7,7 @@ import { type Coordinate, type Position, toCoordinate, toPosition } from '../geo
 import { listRouteLegs } from './route'
 import { areBoundsOverlapping, isSegmentCrossingPath } from './segmentCrossing'
 
-export const ALONG_ROUTE_DISTANCE_KM = 5
+const ALONG_ROUTE_DISTANCE_KM = 5
 
 /** More than `ALONG_ROUTE_DISTANCE_KM` in latitude and in longitude, everywhere in the chart area. */
 const SEARCH_MARGIN_DEG = 0.051

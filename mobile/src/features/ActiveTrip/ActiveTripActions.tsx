@@ -51,7 +51,7 @@ export function ActiveTripActions({ tripId }: { tripId: string }): ReactNode {
         />
         <Button
           icon={hasIcons ? Plus : undefined}
-          label={t('activeTrip.logCatch')}
+          label={t('records.logCatch')}
           onPress={() => router.navigate(`/catch/new?tripId=${tripId}`)}
         />
       </ActionBar>

@@ -1,5 +1,4 @@
 import type { Trip } from '@chakara/domain/records/trip'
-import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import { Screen } from '@components/Layout/Screen'
 import { useKeepAwake } from 'expo-keep-awake'
 import { useIsFocused } from 'expo-router'
@@ -23,7 +22,6 @@ export function ActiveTripContent({ trip }: { trip: Trip }): ReactNode {
       {isFocused && <WakeLock />}
       <ActiveTripHeader trip={trip} />
       <TripNavigation trip={trip} />
-      <DisclaimerFooter />
       <ActiveTripActions tripId={trip.id} />
     </Screen>
   )

@@ -1,7 +1,6 @@
 import type { Trip } from '@chakara/domain/records/trip'
 import { calculateTripDurationMs } from '@chakara/domain/trips/tripList'
 import { IconButton } from '@components/Buttons/IconButton'
-import { Badge } from '@components/Elements/Badge'
 import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { SPACING } from '@constants/layout'
 import { useCurrentTime } from '@hooks/useCurrentTime'
@@ -9,7 +8,6 @@ import { useIsOnline } from '@hooks/useIsOnline'
 import { useTimeFormat } from '@hooks/useTimeFormat'
 import { useRouter } from 'expo-router'
 import ClipboardList from 'lucide-react-native/icons/clipboard-list'
-import CloudOff from 'lucide-react-native/icons/cloud-off'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { StyleSheet } from 'react-native'
@@ -21,10 +19,10 @@ export function ActiveTripHeader({ trip }: { trip: Trip }): ReactNode {
   const currentTime = useCurrentTime()
   const isOnline = useIsOnline()
   const duration = formatDuration(calculateTripDurationMs(trip, currentTime))
+  const facts = [t('activeTrip.atSeaFor', { duration }), !isOnline && t('common.offline')]
 
   return (
-    <ScreenHeader title={trip.name} subtitle={t('activeTrip.atSeaFor', { duration })}>
-      {!isOnline && <Badge tone="neutral" icon={CloudOff} label={t('common.offline')} />}
+    <ScreenHeader title={trip.name} subtitle={facts.filter(Boolean).join(' · ')}>
       <IconButton
         icon={ClipboardList}
         label={t('trips.details')}

@@ -1,18 +1,17 @@
-import { AppText } from '@components/Elements/AppText'
 import { useAppearance } from '@hooks/useAppearance'
 import type { ReactNode } from 'react'
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { View } from 'react-native'
 import Svg, { Circle, Path } from 'react-native-svg'
 
-export const DIAL_SIZE = 88
+const DIAL_SIZE = 88
+/** The Latin letter in every language, as on a compass card and in positions. */
+const NORTH_LETTER_PATH = 'M-3.5-29v-9l7 9v-9'
 
 /** Every 30°, except north, where the letter is. */
 const TICK_BEARINGS_DEG = Array.from({ length: 11 }, (_, index) => (index + 1) * 30)
 
 /** North is up, as on the chart. The dial does not turn with the phone. */
 export function BearingDial({ bearingDeg, label }: { bearingDeg: number; label: string }): ReactNode {
-  const { t } = useTranslation()
   const { colors } = useAppearance()
 
   return (
@@ -28,15 +27,9 @@ export function BearingDial({ bearingDeg, label }: { bearingDeg: number; label: 
             transform={`rotate(${tickDeg})`}
           />
         ))}
+        <Path d={NORTH_LETTER_PATH} fill="none" stroke={colors.textMuted} strokeWidth={1.8} strokeLinejoin="round" />
         <Path d="M0-24 14 19 0 10-14 19Z" fill={colors.primary} transform={`rotate(${Math.round(bearingDeg)})`} />
       </Svg>
-      <AppText variant="caption" color="textMuted" isBold align="center" allowFontScaling={false} style={styles.north}>
-        {t('measurements.compass.N')}
-      </AppText>
     </View>
   )
 }
-
-const styles = StyleSheet.create({
-  north: { left: 0, position: 'absolute', right: 0, top: 3 }
-})

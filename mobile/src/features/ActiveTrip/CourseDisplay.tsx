@@ -13,13 +13,9 @@ import { StyleSheet, View } from 'react-native'
 
 import { BearingDial } from './BearingDial'
 
-export function CourseDisplay({
-  reading,
-  destination
-}: {
-  reading: PositionReading
-  destination: Position
-}): ReactNode {
+type CourseDisplayProps = { reading: PositionReading; destination: Position }
+
+export function CourseDisplay({ reading, destination }: CourseDisplayProps): ReactNode {
   const { t } = useTranslation()
   const { formatDirection, formatDistance } = useMeasurementFormat()
   const { formatDuration } = useTimeFormat()
@@ -35,7 +31,7 @@ export function CourseDisplay({
         <View style={styles.distance}>
           <Figure measurement={formatDistance(distanceKm)} />
           {travelTimeMs !== null && (
-            <AppText color="textMuted">
+            <AppText color="textMuted" maxFontSizeMultiplier={1.4}>
               {t('activeTrip.travelTime', { duration: formatDuration(travelTimeMs) })}
             </AppText>
           )}

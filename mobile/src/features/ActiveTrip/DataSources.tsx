@@ -17,11 +17,11 @@ export function DataSources({ waypoints, forecastPosition }: DataSourcesProps): 
   const styles = useStyles()
   const { t } = useTranslation()
   const { formatDistance } = useMeasurementFormat()
-  const { forecast, offsetKm } = useForecast(forecastPosition)
-  const lastUpdatedText = useLastUpdatedText(forecast?.fetchedAt ?? null)
+  const { forecast, offsetKm, updatedAt } = useForecast(forecastPosition)
+  const lastUpdatedText = useLastUpdatedText(updatedAt)
   const agencies = new Set(useChartAdvisories(waypoints).map(advisory => advisory.sourceAgency))
   const lines = [
-    forecast && `${t('activeTrip.weatherSource', { source: forecast.source })} · ${lastUpdatedText}`,
+    forecast && `${t('home.weather.credit', { source: forecast.source })} · ${lastUpdatedText}`,
     offsetKm !== null && t('weather.location.offset', { distance: formatDistance(offsetKm).text }),
     agencies.size > 0 && t('activeTrip.advisorySources', { sources: [...agencies].join(', ') })
   ].filter(Boolean)

@@ -1,6 +1,7 @@
 import { findRegionWithUndrawnBoundary } from '@chakara/domain/boundaries/undrawnBoundaries'
 import type { Trip } from '@chakara/domain/records/trip'
-import { findRegionIdsAt } from '@chakara/domain/regions/regions'
+import { listSafetyRegionIds } from '@chakara/domain/safety/safetyRegions'
+import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import { SPACING } from '@constants/layout'
 import { BoundaryCoverageNotice } from '@features/Boundary/BoundaryCoverageNotice'
 import { SafetyBanner } from '@features/Safety/SafetyBanner'
@@ -26,7 +27,6 @@ export function TripNavigation({ trip }: { trip: Trip }): ReactNode {
   const { nextWaypointIndex, selectWaypoint } = useNextWaypoint(trip, liveReading)
   const destination = trip.waypoints[nextWaypointIndex] ?? landingCentre
   const forecastPosition = livePosition.reading ?? destination
-  const safetyRegionIds = [...new Set([homeRegion, ...findRegionIdsAt(forecastPosition)])]
 
   return (
     <>
@@ -46,12 +46,18 @@ export function TripNavigation({ trip }: { trip: Trip }): ReactNode {
           )}
         </View>
         {liveReading && <WeakSignalNotice accuracyM={liveReading.accuracyM} />}
-        <SafetyBanner position={forecastPosition} regionIds={safetyRegionIds} weatherHref="/weather?source=position" />
+        <SafetyBanner
+          position={forecastPosition}
+          regionIds={listSafetyRegionIds(homeRegion, forecastPosition)}
+          weatherHref="/weather?source=position"
+        />
         <TripReadouts tripId={trip.id} livePosition={livePosition} />
         <View style={styles.footnotes}>
           <BoundaryCoverageNotice regionId={findRegionWithUndrawnBoundary([forecastPosition]) ?? homeRegion} />
           <DataSources waypoints={trip.waypoints} forecastPosition={forecastPosition} />
         </View>
+        {/* It scrolls with the panel, because on a small screen it would displace the safety banner. */}
+        <DisclaimerFooter />
       </ScrollView>
     </>
   )

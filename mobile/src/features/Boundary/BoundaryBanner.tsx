@@ -40,12 +40,5 @@ export function BoundaryBanner({ warning, onHide }: { warning: ActiveWarning; on
 }
 
 const styles = StyleSheet.create({
-  banner: {
-    alignItems: 'center',
-    flexDirection: 'row',
-    gap: SPACING.md,
-    paddingBottom: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    zIndex: 1
-  }
+  banner: { paddingBottom: SPACING.sm, paddingHorizontal: SPACING.lg, zIndex: 1 }
 })

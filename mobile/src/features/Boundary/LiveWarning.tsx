@@ -20,14 +20,13 @@ export function LiveWarning({ warning, color }: { warning: ActiveWarning; color:
   const distance = useMeasurementFormat().formatDistance(warning.boundary.distanceKm)
 
   return (
-    <>
-      <WarningMessage
-        icon={LEVEL_ICONS[warning.level]}
-        color={color}
-        title={formatWarningTitle(t, warning)}
-        detail={formatInstruction(t, spokenFormat, warning)}
-        isUrgent={warning.level !== 'caution'}
-      />
+    <WarningMessage
+      icon={LEVEL_ICONS[warning.level]}
+      color={color}
+      title={formatWarningTitle(t, warning)}
+      detail={formatInstruction(t, spokenFormat, warning)}
+      isUrgent={warning.level !== 'caution'}
+    >
       <View accessible aria-label={t('boundary.spokenDistance', { distance: distance.text })} style={styles.distance}>
         <AppText variant="title" color={color} allowFontScaling={false}>
           {distance.value}
@@ -36,7 +35,7 @@ export function LiveWarning({ warning, color }: { warning: ActiveWarning; color:
           {distance.unit}
         </AppText>
       </View>
-    </>
+    </WarningMessage>
   )
 }
 

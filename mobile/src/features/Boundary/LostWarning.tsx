@@ -34,13 +34,12 @@ export function LostWarning({ warning, color, isDenied, currentTime, onHide }: L
   })
 
   return (
-    <>
-      <WarningMessage icon={LocateOff} color={color} title={title} detail={detail} />
+    <WarningMessage icon={LocateOff} color={color} title={title} detail={detail}>
       <IconButton icon={X} color={color} label={t('boundary.hide')} onPress={onHide} style={styles.hideButton} />
-    </>
+    </WarningMessage>
   )
 }
 
 const styles = StyleSheet.create({
-  hideButton: { marginHorizontal: -SPACING.md }
+  hideButton: { marginRight: -SPACING.md }
 })

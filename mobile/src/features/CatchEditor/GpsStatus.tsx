@@ -26,7 +26,7 @@ export function GpsStatus(): ReactNode {
     return (
       <PositionStatus
         {...STATE_ICONS[state]}
-        titleParts={[t(`records.position.${state}`)]}
+        titleParts={[t(`activeTrip.gps.${state}Title`)]}
         detail={t('records.position.saveHint')}
       />
     )

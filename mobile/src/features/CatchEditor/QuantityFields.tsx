@@ -11,7 +11,9 @@ import type { CatchFormControl } from './catchForm'
 
 const FIGURE_DIGIT_WIDTH = 27
 const INPUT_PADDING_WIDTH = 26
-const UNIT_WIDTH = 26
+const UNIT_CHARACTER_WIDTH = 13
+/** Fits three digits, and the longest word of the Tamil label. */
+const MIN_COUNT_WIDTH = 115
 
 /** The weight and the count. Each field widens with its text, and the row wraps before a digit is clipped. */
 export function QuantityFields({ control }: { control: CatchFormControl }): ReactNode {
@@ -19,9 +21,12 @@ export function QuantityFields({ control }: { control: CatchFormControl }): Reac
   const weightInputRef = useRef<TextInput>(null)
   const [species, weightText, countText] = useWatch({ control, name: ['species', 'weightKg', 'count'] })
   const { errors } = useFormState({ control })
-  const digitWidth = FIGURE_DIGIT_WIDTH * Math.min(useWindowDimensions().fontScale, TEXT_VARIANTS.figure.maxFontScale)
-  const weightWidth = Math.max(weightText.length, 4) * digitWidth + UNIT_WIDTH + INPUT_PADDING_WIDTH
-  const countWidth = Math.max(countText.length, 3) * digitWidth + INPUT_PADDING_WIDTH
+  const { fontScale } = useWindowDimensions()
+  const unit = t('measurements.kilograms')
+  const unitWidth = unit.length * UNIT_CHARACTER_WIDTH * fontScale
+  const digitWidth = FIGURE_DIGIT_WIDTH * Math.min(fontScale, TEXT_VARIANTS.figure.maxFontScale)
+  const weightWidth = Math.max(weightText.length, 4) * digitWidth + unitWidth + INPUT_PADDING_WIDTH
+  const countWidth = Math.max(countText.length * digitWidth + INPUT_PADDING_WIDTH, MIN_COUNT_WIDTH * fontScale)
 
   // Selecting a species opens the keypad, which saves one press for each catch.
   useEffect(() => {
@@ -36,7 +41,7 @@ export function QuantityFields({ control }: { control: CatchFormControl }): Reac
         name="weightKg"
         label={t('records.catchEditor.weight')}
         errorText={t('records.catchEditor.weightError', { max: MAX_CATCH_WEIGHT_KG })}
-        unit={t('measurements.kilograms')}
+        unit={unit}
         isFigure
         inputMode="decimal"
         style={[styles.field, { flexBasis: weightWidth }]}

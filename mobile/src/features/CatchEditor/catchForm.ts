@@ -20,9 +20,9 @@ const catchFormSchema = z.object({
   species: shape.species,
   weightKg: decimalTextSchema.pipe(shape.weightKg),
   count: decimalTextSchema.pipe(shape.count),
-  /** `null` stands for the default time at the moment of saving. */
+  /** `null` stands for the default time, which is resolved on save. */
   caughtAt: shape.caughtAt.nullable(),
-  /** `gps` stands for the GPS reading at the moment of saving. */
+  /** `gps` stands for the GPS reading, which is resolved on save. */
   position: z.union([positionSchema, z.literal('gps'), z.null()]),
   notes: shape.notes
 })

@@ -32,37 +32,33 @@ export function EmergencyCalls(): ReactNode {
         <Notice tone="danger" icon={PhoneOff} message={t('help.diallerFailed', { number: failedNumber })} isFullWidth />
       )}
       <ActionBar>
-        {EMERGENCY_SERVICES.map(({ nameKey, number, background }) => (
-          <Touchable
-            key={number}
-            aria-label={t('help.call', { name: t(nameKey), number })}
-            onPress={() => openDialler(number)}
-            style={[styles.button, { backgroundColor: colors[background] }]}
-          >
-            <Icon icon={Phone} color="onPrimary" size={26} />
-            <View style={styles.texts}>
-              <AppText variant="small" color="onPrimary" isBold maxFontSizeMultiplier={1.3}>
+        <View style={styles.buttons}>
+          {EMERGENCY_SERVICES.map(({ nameKey, number, background }) => (
+            <Touchable
+              key={number}
+              aria-label={t('help.call', { name: t(nameKey), number })}
+              onPress={() => openDialler(number)}
+              style={[styles.button, { backgroundColor: colors[background] }]}
+            >
+              <View style={styles.number}>
+                <Icon icon={Phone} color="onPrimary" />
+                <AppText variant="title" color="onPrimary" allowFontScaling={false}>
+                  {number}
+                </AppText>
+              </View>
+              <AppText variant="small" color="onPrimary" isBold align="center" maxFontSizeMultiplier={1.3}>
                 {t(nameKey)}
               </AppText>
-              <AppText variant="title" color="onPrimary" allowFontScaling={false}>
-                {number}
-              </AppText>
-            </View>
-          </Touchable>
-        ))}
+            </Touchable>
+          ))}
+        </View>
       </ActionBar>
     </>
   )
 }
 
 const styles = StyleSheet.create({
-  button: {
-    alignItems: 'center',
-    borderRadius: CORNER_RADIUS,
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    justifyContent: 'center',
-    padding: SPACING.sm
-  },
-  texts: { flexShrink: 1 }
+  button: { borderRadius: CORNER_RADIUS, flex: 1, padding: SPACING.sm },
+  buttons: { flexDirection: 'row', gap: SPACING.sm },
+  number: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm, justifyContent: 'center' }
 })

@@ -1,6 +1,7 @@
 import { formatLatitude, formatLongitude } from '@chakara/domain/geo/positionFormat'
 import { AppText } from '@components/Elements/AppText'
 import { SPACING } from '@constants/layout'
+import { TEXT_VARIANTS } from '@constants/typography'
 import { ReceiverStatus } from '@features/ActiveTrip/ReceiverStatus'
 import { useLastKnownText } from '@features/ActiveTrip/useLastKnownText'
 import { WeakSignalNotice } from '@features/ActiveTrip/WeakSignalNotice'
@@ -8,7 +9,10 @@ import { createStyleHook } from '@hooks/useAppearance'
 import { useLivePosition } from '@hooks/useLivePosition'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
+
+/** In the widest of the typefaces. */
+const LONGITUDE_WIDTH_EM = 7.4
 
 export function PositionPanel(): ReactNode {
   const styles = useStyles()
@@ -16,6 +20,8 @@ export function PositionPanel(): ReactNode {
   const livePosition = useLivePosition()
   const lastKnownText = useLastKnownText(livePosition)
   const { state, reading } = livePosition
+  const lineWidth = useWindowDimensions().width - 2 * SPACING.lg
+  const fontSize = Math.min(TEXT_VARIANTS.figure.fontSize, lineWidth / LONGITUDE_WIDTH_EM)
 
   return (
     <>
@@ -24,13 +30,11 @@ export function PositionPanel(): ReactNode {
           <AppText isBold color={state === 'lost' ? 'caution' : 'primary'} style={styles.label}>
             {lastKnownText ?? t('help.position')}
           </AppText>
-          {/* At this size a longitude fills a 320 dp screen. */}
-          <AppText variant="figure" allowFontScaling={false}>
-            {formatLatitude(reading.lat)}
-          </AppText>
-          <AppText variant="figure" allowFontScaling={false}>
-            {formatLongitude(reading.lon)}
-          </AppText>
+          {[formatLatitude(reading.lat), formatLongitude(reading.lon)].map(angle => (
+            <AppText key={angle} variant="figure" allowFontScaling={false} style={{ fontSize }}>
+              {angle}
+            </AppText>
+          ))}
         </View>
       )}
       {state === 'live' ? (

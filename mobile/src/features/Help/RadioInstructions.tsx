@@ -14,19 +14,19 @@ export function RadioInstructions(): ReactNode {
   const { t } = useTranslation()
 
   return (
-    <View accessible style={styles.row}>
-      <View aria-hidden style={styles.channel}>
-        <Icon icon={Radio} color="danger" size={26} />
-        <AppText variant="figure" color="danger">
-          {DISTRESS_CHANNEL}
+    <View accessible style={styles.instructions}>
+      <View style={styles.header}>
+        <View aria-hidden style={styles.channel}>
+          <Icon icon={Radio} color="danger" size={26} />
+          <AppText variant="title" color="danger" allowFontScaling={false}>
+            {DISTRESS_CHANNEL}
+          </AppText>
+        </View>
+        <AppText variant="heading" style={styles.title}>
+          {t('help.radioTitle', { channel: DISTRESS_CHANNEL })}
         </AppText>
       </View>
-      <View style={styles.texts}>
-        <AppText variant="heading">{t('help.radioTitle', { channel: DISTRESS_CHANNEL })}</AppText>
-        <AppText variant="small" color="textMuted">
-          {t('help.radioText')}
-        </AppText>
-      </View>
+      <AppText color="textMuted">{t('help.radioText')}</AppText>
     </View>
   )
 }
@@ -36,10 +36,11 @@ const useStyles = createStyleHook(colors => ({
     alignItems: 'center',
     backgroundColor: colors.dangerTint,
     borderRadius: CORNER_RADIUS,
-    paddingBottom: SPACING.xs,
-    paddingTop: SPACING.sm,
-    width: 88
+    flexDirection: 'row',
+    gap: SPACING.sm,
+    padding: SPACING.sm
   },
-  row: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.lg, padding: SPACING.lg },
-  texts: { flex: 1 }
+  header: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md },
+  instructions: { gap: SPACING.sm, padding: SPACING.lg },
+  title: { flex: 1 }
 }))

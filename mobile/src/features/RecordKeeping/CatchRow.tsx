@@ -43,11 +43,15 @@ export function CatchRow({ catchRecord, isInTrip }: CatchRowProps): ReactNode {
       onPress={() => router.navigate(`/catch/${id}`)}
       hasChevron={false}
       leading={<IconTile icon={FishSymbol} tone="primary" />}
-      trailing={<Figure measurement={formatWeight(weightKg)} size="heading" />}
     >
-      <AppText isBold>{formatSpecies(species)}</AppText>
-      <View style={styles.details}>
-        <AppText variant="small" color="textMuted" style={styles.detailText}>
+      <View style={styles.line}>
+        <AppText isBold style={styles.text}>
+          {formatSpecies(species)}
+        </AppText>
+        <Figure measurement={formatWeight(weightKg)} size="heading" style={styles.weight} />
+      </View>
+      <View style={styles.line}>
+        <AppText variant="small" color="textMuted" style={styles.text}>
           {details.filter(Boolean).join(' · ')}
         </AppText>
         <SyncStatusLabel collection="catches" id={id} />
@@ -57,6 +61,7 @@ export function CatchRow({ catchRecord, isInTrip }: CatchRowProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  details: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  detailText: { maxWidth: '100%' }
+  line: { alignItems: 'center', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  text: { maxWidth: '100%' },
+  weight: { marginLeft: 'auto' }
 })

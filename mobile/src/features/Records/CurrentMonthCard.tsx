@@ -47,10 +47,12 @@ export function CurrentMonthCard({ days }: { days: readonly CatchDay[] }): React
         <AppText variant="small" color="textMuted" style={styles.description}>
           {describeTotals(totals)}
         </AppText>
-        <AppText variant="small" color="primary" isBold>
-          {t('records.totals.link')}
-        </AppText>
-        <Icon icon={ChevronRight} color="primary" size={18} />
+        <View style={styles.link}>
+          <AppText variant="small" color="primary" isBold>
+            {t('records.totals.link')}
+          </AppText>
+          <Icon icon={ChevronRight} color="primary" size={18} />
+        </View>
       </View>
     </Touchable>
   )
@@ -74,8 +76,9 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'space-between',
     maxWidth: '100%'
   },
-  description: { flex: 1, marginRight: SPACING.sm },
+  description: { maxWidth: '100%' },
   figures: { alignItems: 'flex-end', flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  footer: { alignItems: 'center', flexDirection: 'row' },
+  footer: { columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
+  link: { alignItems: 'center', flexDirection: 'row', marginLeft: 'auto' },
   total: { flexGrow: 3, maxWidth: '100%' }
 }))

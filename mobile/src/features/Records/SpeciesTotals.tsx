@@ -34,10 +34,10 @@ export function SpeciesTotals({ periodName, totals }: { periodName: string; tota
             <AppText isBold style={styles.species}>
               {formatSpecies(species)}
             </AppText>
-            <AppText variant="small" color="textMuted" style={styles.share}>
+            <AppText variant="small" color="textMuted">
               {formatShare(share)}
             </AppText>
-            <Figure measurement={formatWeight(weightKg)} size="heading" />
+            <Figure measurement={formatWeight(weightKg)} size="heading" style={styles.weight} />
           </View>
           <View style={styles.track}>
             <View style={[styles.fill, { width: `${share * 100}%` }]} />
@@ -51,7 +51,7 @@ export function SpeciesTotals({ periodName, totals }: { periodName: string; tota
 const useStyles = createStyleHook(colors => ({
   fill: { backgroundColor: colors.primary, borderRadius: 2, height: 6, minWidth: 2 },
   line: { alignItems: 'baseline', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
-  share: { flexGrow: 1 },
   species: { maxWidth: '100%' },
-  track: { backgroundColor: colors.inputFill, borderRadius: 2, marginVertical: SPACING.xs }
+  track: { backgroundColor: colors.inputFill, borderRadius: 2, marginVertical: SPACING.xs },
+  weight: { marginLeft: 'auto' }
 }))

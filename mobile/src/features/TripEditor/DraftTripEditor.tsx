@@ -1,5 +1,5 @@
-import { toIsoString } from '@chakara/domain/time/ist'
 import type { Trip } from '@chakara/domain/records/trip'
+import { toIsoString } from '@chakara/domain/time/ist'
 import { buildDraftTrip, findDefaultVesselId, type TripTemplate } from '@chakara/domain/trips/tripTemplates'
 import { useRecords } from '@hooks/useRecords'
 import { randomUUID } from 'expo-crypto'
@@ -7,14 +7,10 @@ import { type ReactNode, useState } from 'react'
 
 import { TripEditor } from './TripEditor'
 
+type DraftTripEditorProps = { template: TripTemplate; repeatedTrip?: Trip }
+
 /** Reads its props once, so that the form does not follow the clock. */
-export function DraftTripEditor({
-  template,
-  repeatedTrip
-}: {
-  template: TripTemplate
-  repeatedTrip?: Trip
-}): ReactNode {
+export function DraftTripEditor({ template, repeatedTrip }: DraftTripEditorProps): ReactNode {
   const vessels = useRecords('vessels')
   const trips = useRecords('trips')
   const [draft] = useState(() =>

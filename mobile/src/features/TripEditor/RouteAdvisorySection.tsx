@@ -1,5 +1,5 @@
 import { findNearbyRegionIds } from '@chakara/domain/regions/regions'
-import { MAX_SAFETY_DATA_AGE_MS } from '@chakara/domain/safety/safetyStatus'
+import { isDataTooOld } from '@chakara/domain/time/dataAge'
 import type { RoutePlan } from '@chakara/domain/trips/routeForecast'
 import { findTripAdvisories } from '@chakara/domain/trips/tripAdvisories'
 import { AppText } from '@components/Elements/AppText'
@@ -27,7 +27,7 @@ export function RouteAdvisorySection({ plan }: { plan: RoutePlan }): ReactNode {
   const listedAdvisories = [...regionWarnings, ...alongRoute, ...crossed]
   const sources = [...new Set(listedAdvisories.map(advisory => advisory.sourceAgency))].join(', ')
   const isIncomplete = regionIds.length > 0 && oldestReceivedAt === null
-  const isOutdated = oldestReceivedAt !== null && currentTime - oldestReceivedAt > MAX_SAFETY_DATA_AGE_MS
+  const isOutdated = oldestReceivedAt !== null && isDataTooOld(oldestReceivedAt, currentTime)
 
   return (
     <>
@@ -53,7 +53,7 @@ export function RouteAdvisorySection({ plan }: { plan: RoutePlan }): ReactNode {
         <DataOrigin
           updatedAt={oldestReceivedAt}
           requestState={requestState}
-          credit={sources && t('trips.advisories.source', { source: sources })}
+          credit={sources && t('advisories.list.sources', { sources })}
         />
       </FormSection>
     </>

@@ -1,4 +1,5 @@
 import { MIN_WAYPOINT_COUNT } from '@chakara/domain/records/trip'
+import { ClockNotice } from '@features/Safety/ClockNotice'
 import type { ReactNode } from 'react'
 
 import { RouteAdvisorySection } from './RouteAdvisorySection'
@@ -13,6 +14,7 @@ export function RouteConditions({ control }: { control: TripControl }): ReactNod
 
   return (
     <>
+      <ClockNotice />
       <RouteForecastSection plan={plan} />
       <RouteAdvisorySection plan={plan} />
     </>

@@ -1,7 +1,7 @@
 import type { Position } from '@chakara/domain/geo/position'
 import { Button } from '@components/Buttons/Button'
 import { IconButton } from '@components/Buttons/IconButton'
-import { FLOATING_SHADOW, SPACING } from '@constants/layout'
+import { FLOATING_SHADOW, MIN_TOUCH_SIZE, SPACING } from '@constants/layout'
 import MapPinPlus from 'lucide-react-native/icons/map-pin-plus'
 import Maximize2 from 'lucide-react-native/icons/maximize-2'
 import type { ReactNode } from 'react'
@@ -10,7 +10,7 @@ import { StyleSheet } from 'react-native'
 
 import { RouteChart } from './RouteChart'
 
-const CHART_HEIGHT = 240
+const CHART_HEIGHT = 256
 
 type RoutePreviewProps = { waypoints: readonly Position[]; hasAdvisories: boolean; onOpen: () => void }
 
@@ -23,7 +23,7 @@ export function RoutePreview({ waypoints, hasAdvisories, onOpen }: RoutePreviewP
       hasAdvisories={hasAdvisories}
       focusKey={JSON.stringify(waypoints)}
       height={CHART_HEIGHT}
-      topInset={SPACING.xxl}
+      topInset={MIN_TOUCH_SIZE}
       isInteractive={false}
       onPress={onOpen}
     >

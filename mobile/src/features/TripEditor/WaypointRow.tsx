@@ -41,29 +41,29 @@ export function WaypointRow({ number, name, position, leg, isExpanded, onPress }
           </AppText>
         </View>
       }
-      trailing={
-        <View style={styles.trailing}>
-          <View style={styles.leg}>
-            <AppText variant="small" color={leg ? 'text' : 'textMuted'} isBold={leg !== undefined} align="right">
-              {leg ? formatDistance(leg.distanceKm).text : t('trips.route.start')}
-            </AppText>
-            {leg && leg.distanceKm > 0 && (
-              <AppText variant="small" color="textMuted" align="right">
-                {formatDirection(leg.bearingDeg).text}
-              </AppText>
-            )}
-          </View>
-          {onPress && <Icon icon={isExpanded ? ChevronUp : EllipsisVertical} color="textMuted" size={20} />}
-        </View>
-      }
+      trailing={onPress && <Icon icon={isExpanded ? ChevronUp : EllipsisVertical} color="textMuted" size={20} />}
     >
-      <AppText isBold>{name}</AppText>
-      <View style={styles.position}>
-        {[formatLatitude(position.lat), formatLongitude(position.lon)].map(angle => (
-          <AppText key={angle} variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
-            {angle}
+      <View style={styles.line}>
+        <AppText isBold style={styles.name}>
+          {name}
+        </AppText>
+        <AppText variant="small" color={leg ? 'text' : 'textMuted'} isBold={leg !== undefined} style={styles.legValue}>
+          {leg ? formatDistance(leg.distanceKm).text : t('trips.route.start')}
+        </AppText>
+      </View>
+      <View style={styles.line}>
+        <View style={styles.position}>
+          {[formatLatitude(position.lat), formatLongitude(position.lon)].map(angle => (
+            <AppText key={angle} variant="caption" color="textMuted" maxFontSizeMultiplier={1.4}>
+              {angle}
+            </AppText>
+          ))}
+        </View>
+        {leg && leg.distanceKm > 0 && (
+          <AppText variant="small" color="textMuted" maxFontSizeMultiplier={1.4} style={styles.legValue}>
+            {formatDirection(leg.bearingDeg).text}
           </AppText>
-        ))}
+        )}
       </View>
       {!isInsideChartArea(position) && (
         <AppText variant="caption" color="caution">
@@ -75,7 +75,8 @@ export function WaypointRow({ number, name, position, leg, isExpanded, onPress }
 }
 
 const useStyles = createStyleHook(colors => ({
-  leg: { flexShrink: 1 },
+  legValue: { marginLeft: 'auto' },
+  line: { alignItems: 'center', columnGap: SPACING.sm, flexDirection: 'row', flexWrap: 'wrap' },
   marker: {
     alignItems: 'center',
     backgroundColor: colors.primary,
@@ -84,6 +85,6 @@ const useStyles = createStyleHook(colors => ({
     justifyContent: 'center',
     width: 26
   },
-  position: { columnGap: 6, flexDirection: 'row', flexWrap: 'wrap' },
-  trailing: { alignItems: 'center', flexDirection: 'row', gap: SPACING.sm }
+  name: { maxWidth: '100%' },
+  position: { columnGap: 6, flexBasis: '50%', flexDirection: 'row', flexGrow: 1, flexWrap: 'wrap' }
 }))

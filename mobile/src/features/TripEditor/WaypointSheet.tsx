@@ -6,6 +6,7 @@ import { PositionFields } from '@components/Form/PositionFields'
 import { TextField } from '@components/Form/TextField'
 import { usePositionInput } from '@components/Form/usePositionInput'
 import { ModalSheet } from '@components/Sheets/ModalSheet'
+import { useDiscardDialog } from '@hooks/useDiscardDialog'
 import { useProfile } from '@hooks/useProfile'
 import Anchor from 'lucide-react-native/icons/anchor'
 import { type ReactNode, useState } from 'react'
@@ -26,9 +27,11 @@ type WaypointSheetProps = {
 export function WaypointSheet({ title, waypoint, onConfirm, onClose }: WaypointSheetProps): ReactNode {
   const { t } = useTranslation()
   const { landingCentre } = useProfile()
+  const confirmDiscard = useDiscardDialog()
   // Deep-sea boats sail beyond the chart, so such a position is accepted and marked in the list.
   const input = usePositionInput(waypoint, false)
-  const [labelText, setLabelText] = useState(waypoint?.label ?? '')
+  const initialLabelText = waypoint?.label ?? ''
+  const [labelText, setLabelText] = useState(initialLabelText)
   const label = waypointSchema.shape.label.safeParse(labelText)
 
   function selectLandingCentre(): void {
@@ -44,8 +47,17 @@ export function WaypointSheet({ title, waypoint, onConfirm, onClose }: WaypointS
     onConfirm({ ...position, label: label.data })
   }
 
+  async function closeSheet(): Promise<void> {
+    const isDirty = input.isDirty || labelText !== initialLabelText
+    if (!isDirty || (await confirmDiscard())) onClose()
+  }
+
   return (
-    <ModalSheet title={title} onClose={onClose} action={<Button label={t('common.done')} onPress={confirmWaypoint} />}>
+    <ModalSheet
+      title={title}
+      onClose={closeSheet}
+      action={<Button label={t('common.done')} onPress={confirmWaypoint} />}
+    >
       <FormSection>
         <AppText variant="small" color="textMuted">
           {t('trips.point.positionHint')}

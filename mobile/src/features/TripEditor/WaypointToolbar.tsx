@@ -29,7 +29,7 @@ export function WaypointToolbar({ onEdit, onMoveUp, onMoveDown, onRemove }: Wayp
       {actions.map(({ label, icon, color, onPress }) => (
         <Touchable key={label} onPress={onPress} disabled={!onPress} style={styles.action}>
           <Icon icon={icon} color={color} size={20} />
-          <AppText variant="caption" color={color} align="center" isBold>
+          <AppText variant="caption" color={color} align="center" isBold maxFontSizeMultiplier={1.3}>
             {label}
           </AppText>
         </Touchable>

@@ -1,8 +1,8 @@
 import type { Position } from '@chakara/domain/geo/position'
 import { SECOND_MS } from '@chakara/domain/time/durations'
-import { createForecastQuery } from '@infrastructure/cache/forecastQuery'
 import { type RequestState, useRequestState } from '@hooks/useRequestState'
 import { useSession } from '@hooks/useSession'
+import { createForecastQuery } from '@infrastructure/cache/forecastQuery'
 import { useQueries } from '@tanstack/react-query'
 import { useEffect, useState } from 'react'
 

@@ -16,9 +16,7 @@ export const activeTrip = {
   speed: 'Speed',
   backTo: 'Back to {{name}}',
   caught: 'Caught so far',
-  weatherSource: 'Weather data by {{source}}',
   advisorySources: 'Advisories by {{sources}}',
-  logCatch: 'Log catch',
   gps: {
     searchingTitle: 'Looking for GPS',
     searchingText: 'Hold the phone under open sky. It can take a minute.',

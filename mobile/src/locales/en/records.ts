@@ -92,9 +92,6 @@ export const records = {
     noneHint: 'You can set it on the map.',
     fromGps: 'From GPS',
     fromGpsWithin: 'From GPS, within {{accuracy}}',
-    searching: 'Searching for GPS',
-    lost: 'GPS signal lost',
-    denied: 'Location is off',
     saveHint: 'You can save without it.',
     deniedPrompt: 'Turn on location to fill in the position from GPS.'
   },

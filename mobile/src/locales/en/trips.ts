@@ -93,7 +93,6 @@ export const trips = {
     zoneCount_one: '{{count}} fishing zone',
     zoneCount_other: '{{count}} fishing zones',
     none: 'No advisories at your points.',
-    source: 'Source: {{source}}',
     outdated: 'The advisories on this phone are more than a day old. There may be new ones.',
     notDownloaded: 'Advisories for some or all of this route are not on this phone yet.',
     endBeforeDeparture: 'Some of these end before you leave. Check again on the day.'

@@ -26,7 +26,7 @@ describe('the active trip', () => {
   it('shows the time at sea', async () => {
     await openActiveTrip()
 
-    expect(screen.getByText('At sea for 1 h 02 min')).toBeVisible()
+    expect(screen.getByText('At sea for 1 h 02 min · Offline')).toBeVisible()
   })
 
   it('sums the catches of this trip only', async () => {

@@ -105,6 +105,17 @@ describe('the next waypoint', () => {
     expect(screen.getByText('To point 3, Munambam')).toBeVisible()
   })
 
+  it('advances while the storage is full', async () => {
+    const app = await openActiveTrip()
+    jest.spyOn(app.getSession().cacheStorage, 'set').mockImplementation(() => {
+      throw new Error('No space left on device')
+    })
+
+    await pressControl('Next point')
+
+    expect(screen.getByText('To point 3, Munambam')).toBeVisible()
+  })
+
   it('is the landing centre after the last one', async () => {
     await openActiveTrip({ position: ZONE })
 

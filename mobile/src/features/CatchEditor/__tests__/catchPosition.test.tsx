@@ -36,7 +36,7 @@ describe('GPS position of a new catch', () => {
 
   it('saves at once without a position while no reading arrives', async () => {
     const app = await renderApp('/catch/new', { isLocationAllowed: true })
-    expect(screen.getByText('Searching for GPS')).toBeVisible()
+    expect(screen.getByText('Looking for GPS')).toBeVisible()
 
     await saveSeerFish('12.5')
 
@@ -48,7 +48,7 @@ describe('GPS position of a new catch', () => {
       position: { ...BOAT_POSITION, measuredAt: Date.parse('2027-01-08T03:30:00+05:30') },
       currentTime: Date.parse('2027-01-08T07:00:00+05:30')
     })
-    expect(screen.getByText('GPS signal lost')).toBeVisible()
+    expect(screen.getByText('GPS lost')).toBeVisible()
 
     await saveSeerFish()
 
