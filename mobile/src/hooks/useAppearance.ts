@@ -3,12 +3,13 @@ import { type Typeface, TYPEFACES } from '@constants/typefaces'
 import { createContext, use } from 'react'
 import { StyleSheet } from 'react-native'
 
-export type Appearance = { isNight: boolean; colors: Palette; typeface: Typeface }
+export type Appearance = { isNight: boolean; colors: Palette; typeface: Typeface; fontScale: number }
 
 export const AppearanceContext = createContext<Appearance>({
   isNight: false,
   colors: DAY_COLORS,
-  typeface: TYPEFACES.en
+  typeface: TYPEFACES.en,
+  fontScale: 1
 })
 
 export function useAppearance(): Appearance {

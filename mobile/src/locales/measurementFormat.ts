@@ -4,8 +4,9 @@ import { convertDistance, convertSpeed, type UnitSystem } from '@chakara/domain/
 import type { TFunction } from 'i18next'
 
 export const MISSING_VALUE = '–'
+export const NO_BREAK_SPACE = '\u00A0'
 
-/** `text` is `value` followed by `unit`. */
+/** `text` is `value` followed by `unit`, with no line break between them. */
 export type Measurement = { value: string; unit: string; text: string }
 
 /** A `null` value formats as a dash, never as zero. */
@@ -14,7 +15,7 @@ export function formatNumber(value: number | null, decimalCount: number): string
 }
 
 export function buildMeasurement(value: string, unit: string): Measurement {
-  return { value, unit, text: value === MISSING_VALUE ? value : `${value} ${unit}` }
+  return { value, unit, text: value === MISSING_VALUE ? value : `${value}${NO_BREAK_SPACE}${unit}` }
 }
 
 export type MeasurementFormat = {

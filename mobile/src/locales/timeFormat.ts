@@ -18,6 +18,8 @@ export type TimeFormat = {
   formatTimeRange: (start: Timestamp, end: Timestamp) => string
   /** "Today", "Tomorrow", "Yesterday", "Wed 7 Oct", or "7 Oct 2025" in another year. */
   formatRelativeDate: (timestamp: Timestamp, currentTime: number) => string
+  /** "Today, 04:40", "7 Oct, 04:00", or "7 Oct 2025, 04:00" in another year. */
+  formatRelativeDateTime: (timestamp: Timestamp, currentTime: number) => string
   /** "23:59" today, "Fri 23:30" in the next six days, and otherwise "7 Oct, 04:00". */
   formatCompactTime: (timestamp: Timestamp, currentTime: number) => string
   /** "4 min ago" */
@@ -27,6 +29,10 @@ export type TimeFormat = {
 }
 
 const MAX_CLOCK_SKEW_MS = 10 * MINUTE_MS
+
+function isInCurrentYear(timestamp: Timestamp, currentTime: number): boolean {
+  return toIstCalendar(timestamp).year() === toIstCalendar(currentTime).year()
+}
 
 export function createTimeFormat(t: TFunction): TimeFormat {
   const weekdays = t('time.weekdays', { returnObjects: true })
@@ -47,10 +53,16 @@ export function createTimeFormat(t: TFunction): TimeFormat {
       if (dayOffset === 1) return t('time.tomorrow')
       if (dayOffset === -1) return t('time.yesterday')
 
-      const year = toIstCalendar(timestamp).year()
-      const isCurrentYear = year === toIstCalendar(currentTime).year()
+      return isInCurrentYear(timestamp, currentTime)
+        ? format.formatDate(timestamp)
+        : `${format.formatDayAndMonth(timestamp)} ${toIstCalendar(timestamp).year()}`
+    },
 
-      return isCurrentYear ? format.formatDate(timestamp) : `${format.formatDayAndMonth(timestamp)} ${year}`
+    formatRelativeDateTime(timestamp, currentTime) {
+      const isNamedDay = Math.abs(countIstDaysBetween(currentTime, timestamp)) <= 1
+      if (!isNamedDay && isInCurrentYear(timestamp, currentTime)) return format.formatDateTime(timestamp)
+
+      return `${format.formatRelativeDate(timestamp, currentTime)}, ${formatIstTime(timestamp)}`
     },
 
     formatCompactTime(timestamp, currentTime) {

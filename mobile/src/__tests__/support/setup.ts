@@ -15,6 +15,19 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 })
 }))
 
+// The preset's Modal mock never calls onDismiss, which iOS does after the modal is hidden.
+jest.mock('react-native/Libraries/Modal/Modal', () => {
+  const PresetModal = jest.requireActual('@react-native/jest-preset/jest/mocks/Modal').default
+
+  class Modal extends PresetModal {
+    componentDidUpdate(previousProps) {
+      if (previousProps.visible && !this.props.visible) this.props.onDismiss?.()
+    }
+  }
+
+  return { __esModule: true, default: Modal }
+})
+
 // The preset's AppState mock discards its listeners, and setAppState needs them.
 beforeEach(() => {
   const { AppState, DeviceEventEmitter } = require('react-native')

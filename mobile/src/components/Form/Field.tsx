@@ -1,4 +1,5 @@
 import { SPACING } from '@constants/layout'
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import { createContext, type ReactNode, use, useEffect, useRef } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -17,6 +18,8 @@ export function Field({ label, isOptional, error, style, children }: FieldProps 
   const { t } = useTranslation()
   const invalidFields = use(InvalidFieldsContext)
   const viewRef = useRef<View>(null)
+
+  useAnnouncement(error)
 
   useEffect(() => {
     const view = viewRef.current
@@ -38,7 +41,7 @@ export function Field({ label, isOptional, error, style, children }: FieldProps 
       {error !== undefined && (
         <View style={styles.error}>
           <Icon icon={CircleAlert} color="danger" size={18} />
-          <AppText variant="small" color="danger" role="alert" aria-live="polite" style={styles.errorText}>
+          <AppText variant="small" color="danger" role="alert" style={styles.errorText}>
             {error}
           </AppText>
         </View>

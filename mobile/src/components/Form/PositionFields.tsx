@@ -14,7 +14,9 @@ const ANGLE_INPUT_PROPS = {
   keyboardType: Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'visible-password'
 } as const
 
-export function PositionFields({ input }: { input: PositionInput }): ReactNode {
+type PositionFieldsProps = { input: PositionInput; contextMenuHidden?: boolean }
+
+export function PositionFields({ input, contextMenuHidden = true }: PositionFieldsProps): ReactNode {
   const { t } = useTranslation()
 
   return (
@@ -25,6 +27,7 @@ export function PositionFields({ input }: { input: PositionInput }): ReactNode {
           {...input.latitude}
           label={t('form.position.latitude')}
           placeholder={LATITUDE_EXAMPLE}
+          contextMenuHidden={contextMenuHidden}
           style={styles.field}
         />
         <TextField
@@ -32,6 +35,7 @@ export function PositionFields({ input }: { input: PositionInput }): ReactNode {
           {...input.longitude}
           label={t('form.position.longitude')}
           placeholder={LONGITUDE_EXAMPLE}
+          contextMenuHidden={contextMenuHidden}
           style={styles.field}
         />
       </View>

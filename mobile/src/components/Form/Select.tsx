@@ -1,9 +1,9 @@
 import { MIN_TOUCH_SIZE } from '@constants/layout'
 import { Picker } from '@react-native-picker/picker'
 import { type ReactNode, useState } from 'react'
-import { Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
+import { Keyboard, Platform, type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
 
-import { Touchable } from '../Buttons/Touchable'
+import { PRESSED_OPACITY, Touchable } from '../Buttons/Touchable'
 import { OptionSheet } from '../Sheets/OptionSheet'
 
 export type SelectOption<Value> = { value: Value; label: string }
@@ -21,16 +21,25 @@ type TriggerProps = { children: ReactNode; style?: StyleProp<ViewStyle> }
 /** The system picker cannot use the app's fonts, so it lies transparent over `children` and receives the press. */
 function DialogSelect<Value extends string>(props: SelectProps<Value> & TriggerProps): ReactNode {
   const { label, options, value, onChange, children, style } = props
+  const [isPressed, setIsPressed] = useState(false)
+  const endPress = (): void => setIsPressed(false)
 
   return (
-    <View style={[styles.trigger, style]}>
+    <View
+      onTouchStart={() => setIsPressed(true)}
+      onTouchEnd={endPress}
+      onTouchCancel={endPress}
+      style={[styles.trigger, style, isPressed && styles.pressed]}
+      collapsable={false}
+    >
       {children}
       <View style={styles.overlay}>
         <Picker
           accessibilityLabel={label}
           prompt={label}
           selectedValue={value}
-          onValueChange={newValue => onChange(newValue)}
+          // The library reports null when the native picker loses its selection.
+          onValueChange={newValue => newValue !== null && onChange(newValue)}
           style={styles.picker}
         >
           {options.map(option => (
@@ -43,18 +52,19 @@ function DialogSelect<Value extends string>(props: SelectProps<Value> & TriggerP
 }
 
 /** On iOS the system picker is an inline wheel that reports every value it passes, so a sheet lists the options. */
-function SheetSelect<Value extends string>(props: SelectProps<Value> & TriggerProps): ReactNode {
+export function SheetSelect<Value extends string>(props: SelectProps<Value> & TriggerProps): ReactNode {
   const { label, options, value, onChange, children, style } = props
   const [isOpen, setIsOpen] = useState(false)
 
+  function openSheet(): void {
+    Keyboard.dismiss()
+    setIsOpen(true)
+  }
+
   return (
     <>
-      <Touchable
-        aria-label={label}
-        aria-valuetext={findOptionLabel(options, value)}
-        onPress={() => setIsOpen(true)}
-        style={style}
-      >
+      {' '}
+      <Touchable aria-label={label} aria-valuetext={findOptionLabel(options, value)} onPress={openSheet} style={style}>
         {children}
       </Touchable>
       {isOpen && (
@@ -78,7 +88,9 @@ export function findOptionLabel<Value>(options: readonly SelectOption<Value>[], 
 export const Select = Platform.OS === 'ios' ? SheetSelect : DialogSelect
 
 const styles = StyleSheet.create({
-  overlay: { inset: 0, opacity: 0, overflow: 'hidden', position: 'absolute' },
+  // TalkBack skips a view whose opacity is 0.
+  overlay: { inset: 0, opacity: 0.01, overflow: 'hidden', position: 'absolute' },
   picker: { height: '100%', width: '100%' },
+  pressed: { opacity: PRESSED_OPACITY },
   trigger: { minHeight: MIN_TOUCH_SIZE }
 })

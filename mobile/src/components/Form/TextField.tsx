@@ -36,6 +36,8 @@ export function TextField({
       <View style={[inputStyles.box, isFocused && inputStyles.focused, error !== undefined && inputStyles.invalid]}>
         <TextInput
           aria-label={label}
+          // The system's text menu offers Copy and Share, and records must not leave the app.
+          contextMenuHidden
           maxFontSizeMultiplier={maxFontScale}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
@@ -57,7 +59,7 @@ export function TextField({
 }
 
 const styles = StyleSheet.create({
-  figure: { height: 68 },
-  input: { minHeight: 44, paddingHorizontal: 0, paddingVertical: 0 },
+  figure: { minHeight: 68 },
+  input: { includeFontPadding: false, minHeight: 44, paddingHorizontal: 0, paddingVertical: 0 },
   multiline: { minHeight: 88, paddingVertical: 10, textAlignVertical: 'top' }
 })

@@ -3,7 +3,7 @@ import { createStyleHook } from '@hooks/useAppearance'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { Modal, Pressable, ScrollView, View } from 'react-native'
+import { Modal, type ModalProps, Pressable, ScrollView, View } from 'react-native'
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -11,7 +11,7 @@ import { IconButton } from '../Buttons/IconButton'
 import { AppText } from '../Elements/AppText'
 import { ActionBar } from '../Layout/ActionBar'
 
-type ModalSheetProps = {
+type ModalSheetProps = Pick<ModalProps, 'visible' | 'onDismiss'> & {
   title: string
   onClose: () => void
   children: ReactNode
@@ -20,16 +20,24 @@ type ModalSheetProps = {
 }
 
 /** Open while it is mounted. The backdrop, the close button and Android's back button call `onClose`. */
-export function ModalSheet({ title, onClose, children, action }: ModalSheetProps): ReactNode {
+export function ModalSheet({ title, onClose, children, action, ...modalProps }: ModalSheetProps): ReactNode {
   const styles = useStyles()
   const { t } = useTranslation()
   const insets = useSafeAreaInsets()
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent animationType="fade" onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.container}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}
+      {...modalProps}
+    >
+      {/* The keyboard covers the bottom inset, which the sheet already pads. */}
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
         <Pressable aria-hidden onPress={onClose} style={[styles.backdrop, { minHeight: insets.top + SPACING.xxl }]} />
-        <View style={[styles.sheet, { paddingBottom: insets.bottom }]}>
+        <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
             <AppText variant="heading" role="heading" style={styles.title}>
               {title}

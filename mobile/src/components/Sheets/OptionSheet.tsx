@@ -1,6 +1,7 @@
 import type { LucideIcon } from 'lucide-react-native'
 import Check from 'lucide-react-native/icons/check'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
+import { Platform } from 'react-native'
 
 import { AppText } from '../Elements/AppText'
 import { Icon } from '../Elements/Icon'
@@ -21,14 +22,23 @@ type OptionSheetProps<Value> = {
 
 export function OptionSheet<Value extends string>(props: OptionSheetProps<Value>): ReactNode {
   const { title, options, selectedValue, onSelect, onClose } = props
+  const [pendingValue, setPendingValue] = useState<Value>()
 
-  function selectOption(value: Value): void {
+  function reportSelection(value: Value): void {
     onClose()
     onSelect(value)
   }
 
+  // iOS cannot present a modal while another one is being dismissed, and `onSelect` may open one.
+  const selectOption = Platform.OS === 'ios' ? setPendingValue : reportSelection
+
   return (
-    <ModalSheet title={title} onClose={onClose}>
+    <ModalSheet
+      title={title}
+      visible={pendingValue === undefined}
+      onDismiss={() => pendingValue !== undefined && reportSelection(pendingValue)}
+      onClose={onClose}
+    >
       {options.map(({ value, label, description, icon }) => (
         <ListRow
           key={value}

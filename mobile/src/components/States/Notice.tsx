@@ -1,5 +1,6 @@
 import { type Tone, TONES } from '@constants/colors'
 import { CORNER_RADIUS, SPACING } from '@constants/layout'
+import { useAnnouncement } from '@hooks/useAnnouncement'
 import { useAppearance } from '@hooks/useAppearance'
 import type { LucideIcon } from 'lucide-react-native'
 import type { ReactNode } from 'react'
@@ -16,16 +17,20 @@ export type NoticeProps = {
   action?: { label: string; onPress: () => void }
   /** Removes the rounded corners, for a notice that spans the screen. */
   isFullWidth?: boolean
+  /** Makes a screen reader say the message when it appears. Defaults to true for the tone `danger`. */
+  isAnnounced?: boolean
 }
 
-export function Notice({ tone, icon, message, action, isFullWidth }: NoticeProps): ReactNode {
+export function Notice({ tone, icon, message, action, isFullWidth, isAnnounced }: NoticeProps): ReactNode {
   const { colors } = useAppearance()
   const { foreground, background } = TONES[tone]
+
+  useAnnouncement((isAnnounced ?? tone === 'danger') ? message : undefined)
 
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, !isFullWidth && styles.rounded]}>
       <Icon icon={icon} color={foreground} />
-      <AppText variant="small" role={tone === 'danger' ? 'alert' : undefined} aria-live="polite" style={styles.message}>
+      <AppText variant="small" role={tone === 'danger' ? 'alert' : undefined} style={styles.message}>
         {message}
       </AppText>
       {action && <Button variant="link" label={action.label} onPress={action.onPress} style={styles.action} />}

@@ -1,18 +1,14 @@
-import { Touchable } from '@components/Buttons/Touchable'
 import { AppText } from '@components/Elements/AppText'
 import { Icon } from '@components/Elements/Icon'
+import { SheetSelect } from '@components/Form/Select'
 import { CORNER_RADIUS, SPACING } from '@constants/layout'
 import { createStyleHook } from '@hooks/useAppearance'
-import { useAppServices } from '@hooks/useAppServices'
 import { LANGUAGES } from '@locales/languages'
-import { selectLanguage } from '@stores/preferencesStore'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import Languages from 'lucide-react-native/icons/languages'
-import { type ReactNode, useState } from 'react'
-import { useTranslation } from 'react-i18next'
-import { useStore } from 'zustand'
+import type { ReactNode } from 'react'
 
-import { LanguageSheet } from './LanguageSheet'
+import { useLanguageSelection } from './useLanguageSelection'
 
 // Many phones are set to English by the shop. Other scripts in the label show a reader of no English what it opens.
 const ENGLISH_LABEL = [LANGUAGES.en, LANGUAGES.hi, LANGUAGES.ta].map(({ nativeName }) => nativeName).join(' · ')
@@ -20,21 +16,16 @@ const ENGLISH_LABEL = [LANGUAGES.en, LANGUAGES.hi, LANGUAGES.ta].map(({ nativeNa
 /** For the `brand` background. */
 export function LanguageButton(): ReactNode {
   const styles = useStyles()
-  const { t } = useTranslation()
-  const language = useStore(useAppServices().preferencesStore, selectLanguage)
-  const [isOpen, setIsOpen] = useState(false)
+  const selection = useLanguageSelection()
 
   return (
-    <>
-      <Touchable aria-label={t('common.language')} onPress={() => setIsOpen(true)} style={styles.button}>
-        <Icon icon={Languages} color="onBrand" size={20} />
-        <AppText color="onBrand" maxFontSizeMultiplier={1.2}>
-          {language === 'en' ? ENGLISH_LABEL : LANGUAGES[language].nativeName}
-        </AppText>
-        <Icon icon={ChevronDown} color="onBrandMuted" size={20} />
-      </Touchable>
-      {isOpen && <LanguageSheet onClose={() => setIsOpen(false)} />}
-    </>
+    <SheetSelect {...selection} style={styles.button}>
+      <Icon icon={Languages} color="onBrand" size={20} />
+      <AppText color="onBrand" maxFontSizeMultiplier={1.2}>
+        {selection.value === 'en' ? ENGLISH_LABEL : LANGUAGES[selection.value].nativeName}
+      </AppText>
+      <Icon icon={ChevronDown} color="onBrandMuted" size={20} />
+    </SheetSelect>
   )
 }
 

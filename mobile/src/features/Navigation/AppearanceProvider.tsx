@@ -8,7 +8,7 @@ import { DarkTheme, DefaultTheme, ThemeProvider } from 'expo-router'
 import { hide as hideSplashScreen } from 'expo-splash-screen'
 import { type ReactNode, useEffect, useState } from 'react'
 import { I18nextProvider } from 'react-i18next'
-import { useColorScheme } from 'react-native'
+import { useColorScheme, useWindowDimensions } from 'react-native'
 import { useStore } from 'zustand'
 
 /** Supplies the theme, the typeface and the language, and keeps the splash screen until the fonts are loaded. */
@@ -18,6 +18,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
   const systemScheme = useColorScheme()
   const isNight = theme === 'system' ? systemScheme === 'dark' : theme === 'night'
   const language = useStore(preferencesStore, selectLanguage)
+  const { fontScale } = useWindowDimensions()
   const [typeface, setTypeface] = useState<Typeface>()
 
   useEffect(() => {
@@ -40,7 +41,7 @@ export function AppearanceProvider({ children }: { children: ReactNode }): React
 
   return (
     <I18nextProvider i18n={i18n}>
-      <AppearanceContext value={{ isNight, colors: isNight ? NIGHT_COLORS : DAY_COLORS, typeface }}>
+      <AppearanceContext value={{ isNight, colors: isNight ? NIGHT_COLORS : DAY_COLORS, typeface, fontScale }}>
         <ThemeProvider value={isNight ? DarkTheme : DefaultTheme}>{children}</ThemeProvider>
       </AppearanceContext>
     </I18nextProvider>

@@ -25,7 +25,7 @@ export function AlertsRow(): ReactNode {
       icon={isOff ? BellOff : Bell}
       label={t('alerts.title')}
       value={isOff ? t('alerts.off') : regionSummary}
-      onPress={() => router.push('/settings/alerts')}
+      onPress={() => router.navigate('/settings/alerts')}
     />
   )
 }

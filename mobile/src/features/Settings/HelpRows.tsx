@@ -21,24 +21,24 @@ export function HelpRows(): ReactNode {
         icon={LifeBuoy}
         label={t('support.title')}
         value={openCount > 0 ? t('support.openCount', { count: openCount }) : undefined}
-        onPress={() => router.push('/settings/support')}
+        onPress={() => router.navigate('/settings/support')}
       />
       <SettingsRow
         icon={ShieldCheck}
         label={t('settings.disclaimer')}
-        onPress={() => router.push('/settings/disclaimer')}
+        onPress={() => router.navigate('/settings/disclaimer')}
       />
       <SettingsRow
         icon={BookOpen}
         label={t('settings.privacy.title')}
-        onPress={() => router.push('/settings/privacy')}
+        onPress={() => router.navigate('/settings/privacy')}
       />
       <SettingsRow
         icon={Trash}
         label={t('support.deletion.title')}
         value={openDeletionTicket && t('support.received')}
         isDestructive
-        onPress={() => router.push('/settings/deletion')}
+        onPress={() => router.navigate('/settings/deletion')}
       />
     </>
   )

@@ -1,10 +1,12 @@
 import { UNIT_SYSTEMS } from '@chakara/domain/numbers/units'
 import { Icon } from '@components/Elements/Icon'
 import { SwitchRow } from '@components/Form/SwitchRow'
+import { useLanguageSelection } from '@features/Language/useLanguageSelection'
 import { useAppServices } from '@hooks/useAppServices'
 import { useProfile } from '@hooks/useProfile'
 import { useSession } from '@hooks/useSession'
 import { THEME_PREFERENCES } from '@stores/preferencesStore'
+import Languages from 'lucide-react-native/icons/languages'
 import Moon from 'lucide-react-native/icons/moon'
 import NotebookText from 'lucide-react-native/icons/notebook-text'
 import Ruler from 'lucide-react-native/icons/ruler'
@@ -16,7 +18,6 @@ import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
 import { AlertsRow } from './AlertsRow'
-import { LanguageRow } from './LanguageRow'
 import { OptionRow } from './OptionRow'
 
 const THEME_ICONS = { system: Smartphone, day: Sun, night: Moon }
@@ -27,10 +28,11 @@ export function PreferenceRows(): ReactNode {
   const { profileStore } = useSession()
   const profile = useProfile()
   const preferences = useStore(preferencesStore)
+  const languageSelection = useLanguageSelection()
 
   return (
     <>
-      <LanguageRow />
+      <OptionRow icon={Languages} {...languageSelection} />
       <OptionRow
         icon={Ruler}
         label={t('settings.units')}

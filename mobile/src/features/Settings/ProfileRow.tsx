@@ -25,7 +25,7 @@ export function ProfileRow(): ReactNode {
     <ListRow
       aria-label={t('settings.profile')}
       aria-valuetext={`${displayName}, ${homeText}`}
-      onPress={() => router.push('/settings/profile')}
+      onPress={() => router.navigate('/settings/profile')}
       leading={
         <View style={styles.avatar}>
           <AppText variant="heading" color="onBrand" maxFontSizeMultiplier={1} numberOfLines={1} adjustsFontSizeToFit>

@@ -28,7 +28,11 @@ export function SettingsScreen(): ReactNode {
         {role === 'editor' && (
           <>
             <SectionHeading title={t('settings.staff')} />
-            <SettingsRow icon={SquarePen} label={t('settings.editorConsole')} onPress={() => router.push('/editor')} />
+            <SettingsRow
+              icon={SquarePen}
+              label={t('settings.editorConsole')}
+              onPress={() => router.navigate('/editor')}
+            />
           </>
         )}
         <SectionHeading title={t('settings.preferences')} />

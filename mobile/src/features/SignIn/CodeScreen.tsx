@@ -1,5 +1,5 @@
 import type { SignInResult } from '@chakara/domain/account/profile'
-import { normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@chakara/domain/account/signIn'
+import { emailSchema, normalizeSignInCode, SIGN_IN_CODE_LENGTH } from '@chakara/domain/account/signIn'
 import { Button } from '@components/Buttons/Button'
 import { AppText } from '@components/Elements/AppText'
 import { FormLayout } from '@components/Form/FormLayout'
@@ -12,17 +12,16 @@ import { SeaIllustration } from '@components/States/SeaIllustration'
 import { useAppServices } from '@hooks/useAppServices'
 import { useSubmission } from '@hooks/useSubmission'
 import { getErrorCode } from '@infrastructure/api/apiErrors'
-import { useLocalSearchParams } from 'expo-router'
+import { Redirect, useLocalSearchParams } from 'expo-router'
 import Mail from 'lucide-react-native/icons/mail'
 import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 
 import { ResendControl } from './ResendControl'
 
-export function CodeScreen(): ReactNode {
+function CodeForm({ email }: { email: string }): ReactNode {
   const { t } = useTranslation()
   const { publicApi, sessionStore } = useAppServices()
-  const { email } = useLocalSearchParams<{ email: string }>()
   const [code, setCode] = useState('')
   const [isIncomplete, setIsIncomplete] = useState(false)
   const verification = useSubmission(async (completeCode: string) => {
@@ -72,10 +71,17 @@ export function CodeScreen(): ReactNode {
           autoFocus
           autoComplete="one-time-code"
           keyboardType="number-pad"
+          contextMenuHidden={false}
         />
         {!isRefused && <FailureNotice error={verification.error} />}
         <ResendControl email={email} />
       </FormLayout>
     </Screen>
   )
+}
+
+export function CodeScreen(): ReactNode {
+  const email = emailSchema.safeParse(useLocalSearchParams().email).data
+
+  return email ? <CodeForm email={email} /> : <Redirect href="/sign-in" />
 }

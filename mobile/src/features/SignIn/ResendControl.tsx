@@ -21,7 +21,9 @@ export function ResendControl({ email }: { email: string }): ReactNode {
   if (elapsedSeconds < RESEND_INTERVAL_SECONDS) {
     return (
       <>
-        {latestCode.isResent && <Notice tone="primary" icon={MailCheck} message={t('signIn.code.resent')} />}
+        {latestCode.isResent && (
+          <Notice tone="primary" icon={MailCheck} message={t('signIn.code.resent')} isAnnounced />
+        )}
         <AppText variant="small" color="textMuted" align="center">
           {t('signIn.code.resendCountdown', { seconds: RESEND_INTERVAL_SECONDS - elapsedSeconds })}
         </AppText>

@@ -35,7 +35,7 @@ export function SignInScreen(): ReactNode {
   const insets = useSafeAreaInsets()
   const endReason = useStore(useAppServices().sessionStore, state => state.endReason)
   const { control, handleSubmit } = useForm({ resolver: zodResolver(formSchema), defaultValues: { email: '' } })
-  const codeRequest = useCodeRequest(email => router.push({ pathname: '/sign-in-code', params: { email } }))
+  const codeRequest = useCodeRequest(email => router.navigate({ pathname: '/sign-in-code', params: { email } }))
   const submitForm = handleSubmit(({ email }) => codeRequest.submit(email))
 
   return (
@@ -67,6 +67,7 @@ export function SignInScreen(): ReactNode {
             autoCapitalize="none"
             autoComplete="email"
             autoCorrect={false}
+            contextMenuHidden={false}
             returnKeyType="send"
             onSubmitEditing={() => submitForm()}
           />

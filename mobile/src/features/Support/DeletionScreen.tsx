@@ -34,7 +34,7 @@ export function DeletionScreen(): ReactNode {
           <Button
             variant="secondary"
             label={t('support.deletion.contact')}
-            onPress={() => router.push('/settings/support')}
+            onPress={() => router.navigate('/settings/support')}
           />
         </EmptyState>
       ) : (

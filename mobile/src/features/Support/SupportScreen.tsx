@@ -58,7 +58,7 @@ export function SupportScreen(): ReactNode {
     <>
       <FailureNotice error={error} isFullWidth />
       {wasSent && !hasMessage && submitCount === 0 && (
-        <Notice tone="primary" icon={CircleCheck} message={t('support.received')} isFullWidth />
+        <Notice tone="primary" icon={CircleCheck} message={t('support.received')} isFullWidth isAnnounced />
       )}
       <ActionBar>
         <Button label={t('support.send')} isBusy={isSubmitting} onPress={handleSubmit(submit)} />
@@ -84,6 +84,7 @@ export function SupportScreen(): ReactNode {
           label={t('support.message')}
           errorText={t('support.messageError', { maxLength: MAX_TICKET_MESSAGE_LENGTH })}
           multiline
+          contextMenuHidden={false}
           readOnly={isSubmitting}
         />
         <AppText variant="heading" role="heading">

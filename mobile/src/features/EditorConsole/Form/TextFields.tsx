@@ -15,12 +15,14 @@ export function TextFields({ control }: FieldGroupProps): ReactNode {
         name="title"
         label={t('editorConsole.form.title')}
         errorText={t('editorConsole.form.titleError', { limit: MAX_TITLE_LENGTH })}
+        contextMenuHidden={false}
       />
       <FormTextField
         control={control}
         name="body"
         label={t('editorConsole.form.body')}
         errorText={t('editorConsole.form.bodyError', { limit: MAX_BODY_LENGTH })}
+        contextMenuHidden={false}
         isOptional
         multiline
       />
@@ -29,6 +31,7 @@ export function TextFields({ control }: FieldGroupProps): ReactNode {
         name="sourceAgency"
         label={t('editorConsole.form.sourceAgency')}
         errorText={t('editorConsole.form.sourceAgencyError', { limit: MAX_SOURCE_AGENCY_LENGTH })}
+        contextMenuHidden={false}
         autoCapitalize="words"
         autoCorrect={false}
       />

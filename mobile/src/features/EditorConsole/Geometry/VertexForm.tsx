@@ -26,7 +26,7 @@ export function VertexForm({ initialPosition, onConfirm, onCancel }: VertexFormP
   return (
     <>
       <View style={styles.fields}>
-        <PositionFields input={input} />
+        <PositionFields input={input} contextMenuHidden={false} />
       </View>
       <ActionBar>
         <Button variant="secondary" label={t('common.cancel')} onPress={onCancel} />

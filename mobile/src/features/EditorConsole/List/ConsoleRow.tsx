@@ -70,7 +70,7 @@ export function ConsoleRow({ advisory, selection, currentTime }: ConsoleRowProps
         icon={Pencil}
         color="textMuted"
         label={t('editorConsole.list.edit', { title })}
-        onPress={() => router.push({ pathname: '/editor/[id]', params: { id, status } })}
+        onPress={() => router.navigate({ pathname: '/editor/[id]', params: { id, status } })}
       />
     </View>
   )

@@ -43,7 +43,7 @@ export function EditorConsoleScreen(): ReactNode {
   const hasRows = advisories !== null && advisories.length > 0
   const selection = useSelection(advisories ?? [])
   const closePreview = (): void => setIsPreviewOpen(false)
-  const openNewForm = (): void => router.push({ pathname: '/editor/new', params: filter })
+  const openNewForm = (): void => router.navigate({ pathname: '/editor/new', params: filter })
   useHardwareBack(isPreviewOpen, closePreview)
 
   function changeStatus(newStatus: AdvisoryStatus): void {
@@ -95,6 +95,7 @@ export function EditorConsoleScreen(): ReactNode {
       {resultMessage !== null && (
         <Notice
           isFullWidth
+          isAnnounced
           tone="pfz"
           icon={CircleCheck}
           message={resultMessage}

@@ -1,9 +1,8 @@
-import { LANGUAGE_CODES } from '@chakara/domain/account/languages'
-import { OptionSheet } from '@components/Sheets/OptionSheet'
+import { LANGUAGE_CODES, type LanguageCode } from '@chakara/domain/account/languages'
+import type { SelectProps } from '@components/Form/Select'
 import { useAppServices } from '@hooks/useAppServices'
 import { LANGUAGES } from '@locales/languages'
 import { selectLanguage } from '@stores/preferencesStore'
-import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { useStore } from 'zustand'
 
@@ -13,17 +12,14 @@ const LANGUAGE_OPTIONS = LANGUAGE_CODES.map(code => {
   return { value: code, label: nativeName === englishName ? nativeName : `${nativeName} · ${englishName}` }
 })
 
-export function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
+export function useLanguageSelection(): SelectProps<LanguageCode> {
   const { t } = useTranslation()
   const { preferencesStore } = useAppServices()
 
-  return (
-    <OptionSheet
-      title={t('common.language')}
-      options={LANGUAGE_OPTIONS}
-      selectedValue={useStore(preferencesStore, selectLanguage)}
-      onSelect={language => preferencesStore.setState({ language })}
-      onClose={onClose}
-    />
-  )
+  return {
+    label: t('common.language'),
+    options: LANGUAGE_OPTIONS,
+    value: useStore(preferencesStore, selectLanguage),
+    onChange: language => preferencesStore.setState({ language })
+  }
 }
