@@ -4,10 +4,10 @@ import { ExpoRoot } from 'expo-router'
 import { preventAutoHideAsync } from 'expo-splash-screen'
 import type { ReactNode } from 'react'
 
-// RootLayout hides the splash screen when the fonts are loaded.
-void preventAutoHideAsync()
+import { routeContext } from './routeContext'
 
-const routeContext = require.context('./app')
+// AppearanceProvider hides the splash screen when the fonts are loaded.
+void preventAutoHideAsync()
 
 export function App({ services }: { services: AppServices }): ReactNode {
   return (
