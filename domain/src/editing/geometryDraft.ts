@@ -50,7 +50,7 @@ function removeRepeatedVertices({ type, vertices }: GeometryDraft): Position[] {
 }
 
 /** Returns `null` when `draft` has too few vertices. The result can have any other `GeometryErrorCode`. */
-export function buildGeometry(draft: GeometryDraft): Geometry | null {
+export function buildDraftGeometry(draft: GeometryDraft): Geometry | null {
   const { type, holes } = draft
   const coordinates = removeRepeatedVertices(draft).map(toCoordinate)
   if (coordinates.length < MIN_VERTEX_COUNTS[type]) return null
@@ -66,7 +66,7 @@ export function buildGeometry(draft: GeometryDraft): Geometry | null {
 }
 
 export function findGeometryError(draft: GeometryDraft): GeometryErrorCode | null {
-  const geometry = buildGeometry(draft)
+  const geometry = buildDraftGeometry(draft)
   if (!geometry) return 'too_few_vertices'
 
   const [path = []] = getGeometryPaths(geometry)

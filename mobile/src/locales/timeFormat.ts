@@ -2,6 +2,8 @@ import { DAY_MS, HOUR_MS, MINUTE_MS } from '@chakara/domain/time/durations'
 import { countIstDaysBetween, formatIstTime, type Timestamp, toEpochMs, toIstCalendar } from '@chakara/domain/time/ist'
 import type { TFunction } from 'i18next'
 
+import { NO_BREAK_SPACE } from './measurementFormat'
+
 /** All results are in IST. */
 export type TimeFormat = {
   /** "Wed" */
@@ -38,6 +40,10 @@ export function createTimeFormat(t: TFunction): TimeFormat {
   const weekdays = t('time.weekdays', { returnObjects: true })
   const months = t('time.months', { returnObjects: true })
 
+  function formatUnbrokenDateTime(timestamp: Timestamp): string {
+    return format.formatDateTime(timestamp).replaceAll(' ', NO_BREAK_SPACE)
+  }
+
   const format: TimeFormat = {
     formatWeekday: timestamp => weekdays[toIstCalendar(timestamp).day()]!,
     formatMonth: timestamp => months[toIstCalendar(timestamp).month()]!,
@@ -45,7 +51,7 @@ export function createTimeFormat(t: TFunction): TimeFormat {
     formatDate: timestamp => `${format.formatWeekday(timestamp)} ${format.formatDayAndMonth(timestamp)}`,
     formatDateTime: timestamp => `${format.formatDayAndMonth(timestamp)}, ${formatIstTime(timestamp)}`,
     formatTimeRange: (start, end) =>
-      t('time.range', { start: format.formatDateTime(start), end: format.formatDateTime(end) }),
+      t('time.range', { start: formatUnbrokenDateTime(start), end: formatUnbrokenDateTime(end) }),
 
     formatRelativeDate(timestamp, currentTime) {
       const dayOffset = countIstDaysBetween(currentTime, timestamp)

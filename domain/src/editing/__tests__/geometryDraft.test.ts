@@ -2,13 +2,13 @@ import { describe, expect, it } from 'vitest'
 
 import { toPosition } from '../../geo/position'
 import { buildLine, buildRectangle } from '../../trips/__tests__/geometryBuilders'
-import { appendVertex, buildGeometry, changeDraftType, findGeometryError, toGeometryDraft } from '../geometryDraft'
+import { appendVertex, buildDraftGeometry, changeDraftType, findGeometryError, toGeometryDraft } from '../geometryDraft'
 
 function buildDraft(type, ...coordinates) {
   return { type, vertices: coordinates.map(toPosition), holes: [] }
 }
 
-describe('buildGeometry', () => {
+describe('buildDraftGeometry', () => {
   const rings = [buildRectangle(75, 10, 76, 11), buildRectangle(75.2, 10.2, 75.4, 10.4)].flatMap(
     polygon => polygon.coordinates
   )
@@ -18,13 +18,13 @@ describe('buildGeometry', () => {
     buildLine([75, 10], [75.1, 10.2]),
     { type: 'Polygon', coordinates: rings }
   ])('reverses toGeometryDraft for a $type', geometry => {
-    expect(buildGeometry(toGeometryDraft(geometry))).toEqual(geometry)
+    expect(buildDraftGeometry(toGeometryDraft(geometry))).toEqual(geometry)
   })
 
   it('closes a ring once when the closing position was typed', () => {
     const draft = buildDraft('Polygon', [75, 10], [76, 10], [76, 11], [75, 11], [75, 10])
 
-    expect(buildGeometry(draft)).toEqual(buildRectangle(75, 10, 76, 11))
+    expect(buildDraftGeometry(draft)).toEqual(buildRectangle(75, 10, 76, 11))
   })
 })
 

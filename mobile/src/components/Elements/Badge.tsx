@@ -15,7 +15,7 @@ export function Badge({ label, tone, icon }: { label: string; tone: Tone; icon?:
   return (
     <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon icon={icon} color={foreground} size={14} />}
-      <AppText variant="caption" color={foreground} isBold style={styles.label}>
+      <AppText variant="caption" color={foreground} isBold maxFontSizeMultiplier={1.4} style={styles.label}>
         {label}
       </AppText>
     </View>

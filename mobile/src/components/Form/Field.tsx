@@ -41,7 +41,7 @@ export function Field({ label, isOptional, error, style, children }: FieldProps 
       {error !== undefined && (
         <View style={styles.error}>
           <Icon icon={CircleAlert} color="danger" size={18} />
-          <AppText variant="small" color="danger" role="alert" style={styles.errorText}>
+          <AppText variant="small" color="danger" role="alert" maxFontSizeMultiplier={1.5} style={styles.errorText}>
             {error}
           </AppText>
         </View>
@@ -51,7 +51,7 @@ export function Field({ label, isOptional, error, style, children }: FieldProps 
 }
 
 const styles = StyleSheet.create({
-  error: { flexDirection: 'row', gap: 6 },
+  error: { alignItems: 'center', flexDirection: 'row', gap: 6 },
   errorText: { flex: 1 },
   field: { gap: SPACING.xs }
 })

@@ -34,7 +34,7 @@ export function SegmentedControl<Value extends string>({
               align="center"
               color={isSelected ? 'text' : 'textMuted'}
               isBold={isSelected}
-              maxFontSizeMultiplier={1.3}
+              maxFontSizeMultiplier={1.2}
             >
               {option.label}
             </AppText>

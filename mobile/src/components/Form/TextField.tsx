@@ -13,6 +13,8 @@ export type TextFieldProps = FieldProps &
     unit?: string
     /** Shows the value in the large figure size. */
     isFigure?: boolean
+    /** Draws the error border for an error that an enclosing `Field` shows. */
+    isInvalid?: boolean
     ref?: Ref<TextInput>
   }
 
@@ -23,6 +25,7 @@ export function TextField({
   style,
   unit,
   isFigure,
+  isInvalid,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const inputStyles = useInputStyles()
@@ -33,7 +36,13 @@ export function TextField({
 
   return (
     <Field label={label} isOptional={isOptional} error={error} style={style}>
-      <View style={[inputStyles.box, isFocused && inputStyles.focused, error !== undefined && inputStyles.invalid]}>
+      <View
+        style={[
+          inputStyles.box,
+          isFocused && inputStyles.focused,
+          (isInvalid || error !== undefined) && inputStyles.invalid
+        ]}
+      >
         <TextInput
           aria-label={label}
           // The system's text menu offers Copy and Share, and records must not leave the app.

@@ -39,7 +39,7 @@ export function ModalSheet({ title, onClose, children, action, ...modalProps }: 
         <Pressable aria-hidden onPress={onClose} style={[styles.backdrop, { minHeight: insets.top + SPACING.xxl }]} />
         <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>
-            <AppText variant="heading" role="heading" style={styles.title}>
+            <AppText variant="heading" role="heading" maxFontSizeMultiplier={1.4} style={styles.title}>
               {title}
             </AppText>
             <IconButton icon={X} label={t('common.close')} onPress={onClose} />

@@ -30,17 +30,26 @@ export function Notice({ tone, icon, message, action, isFullWidth, isAnnounced }
   return (
     <View style={[styles.notice, { backgroundColor: colors[background] }, !isFullWidth && styles.rounded]}>
       <Icon icon={icon} color={foreground} />
-      <AppText variant="small" role={tone === 'danger' ? 'alert' : undefined} style={styles.message}>
-        {message}
-      </AppText>
-      {action && <Button variant="link" label={action.label} onPress={action.onPress} style={styles.action} />}
+      <View style={styles.content}>
+        <AppText
+          maxFontSizeMultiplier={1.5}
+          variant="small"
+          role={tone === 'danger' ? 'alert' : undefined}
+          style={styles.message}
+        >
+          {message}
+        </AppText>
+        {action && <Button variant="link" label={action.label} onPress={action.onPress} style={styles.action} />}
+      </View>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  action: { maxWidth: '35%' },
-  message: { flex: 1, paddingVertical: 10 },
+  action: { maxWidth: '100%' },
+  content: { alignItems: 'center', columnGap: SPACING.md, flex: 1, flexDirection: 'row', flexWrap: 'wrap' },
+  // A longer action moves below the message.
+  message: { flexBasis: '65%', flexGrow: 1, paddingVertical: 10 },
   notice: { alignItems: 'center', flexDirection: 'row', gap: SPACING.md, paddingHorizontal: SPACING.lg },
   rounded: { borderRadius: CORNER_RADIUS, paddingHorizontal: SPACING.md }
 })

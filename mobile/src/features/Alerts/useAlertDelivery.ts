@@ -17,7 +17,7 @@ import { getAlertStore } from './alertStore'
 const COLLECTION_INTERVAL_MS = 5 * MINUTE_MS
 
 /** Asks after the first sign-in on a phone, so that a user who never opens Settings still gets warnings. */
-async function requestPermissionOnce(services: AppServices, session: UserSession): Promise<void> {
+async function requestInitialPermission(services: AppServices, session: UserSession): Promise<void> {
   const { deviceStorage, notificationService } = services
   const wasRequested = createStoredValue(deviceStorage, 'wasNotificationPermissionRequested', z.boolean())
   if (wasRequested.read() || (await notificationService.checkPermission())) return
@@ -47,7 +47,7 @@ export function useAlertDelivery(): void {
 
   useOnlineEffect(() => collectAlerts(services, session), COLLECTION_INTERVAL_MS)
 
-  useEffect(() => void requestPermissionOnce(services, session), [services, session])
+  useEffect(() => void requestInitialPermission(services, session), [services, session])
 
   useEffect(() => {
     if (isForeground) void cancelExpiredAlerts(services, session)

@@ -34,8 +34,10 @@ export function ProfileRow(): ReactNode {
         </View>
       }
     >
-      <AppText isBold>{displayName}</AppText>
-      <AppText variant="small" color="textMuted">
+      <AppText isBold maxFontSizeMultiplier={1.5}>
+        {displayName}
+      </AppText>
+      <AppText variant="small" color="textMuted" maxFontSizeMultiplier={1.5}>
         {homeText}
       </AppText>
     </ListRow>

@@ -11,8 +11,8 @@ const COMPACT_WINDOW_HEIGHT = 700
 
 export function WelcomeBanner(): ReactNode {
   const { t } = useTranslation()
-  const { colors } = useAppearance()
-  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT
+  const { colors, fontScale } = useAppearance()
+  const isCompact = useWindowDimensions().height / fontScale < COMPACT_WINDOW_HEIGHT
 
   return (
     <>
@@ -21,7 +21,13 @@ export function WelcomeBanner(): ReactNode {
         <AppText variant={isCompact ? 'title' : 'figure'} color="onBrand">
           {t('signIn.appName')}
         </AppText>
-        <AppText variant={isCompact ? 'body' : 'heading'} isBold={false} color="onBrandMuted" align="center">
+        <AppText
+          variant={isCompact ? 'body' : 'heading'}
+          isBold={false}
+          color="onBrandMuted"
+          align="center"
+          maxFontSizeMultiplier={1.2}
+        >
           {t('signIn.tagline')}
         </AppText>
       </View>

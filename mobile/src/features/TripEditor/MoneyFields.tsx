@@ -1,10 +1,10 @@
 import { MAX_AMOUNT_INR, MAX_FUEL_LITRES } from '@chakara/domain/records/trip'
 import { formatRupees } from '@chakara/domain/trips/profit'
+import { FieldPair } from '@components/Form/FieldPair'
 import { FormTextField } from '@components/Form/FormTextField'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 
-import { FieldPair } from './FieldPair'
 import type { TripControl } from './useTripForm'
 
 const AMOUNT_FIELD_NAMES = ['expensesInr', 'revenueInr'] as const

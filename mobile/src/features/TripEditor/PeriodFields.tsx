@@ -1,10 +1,10 @@
 import { DateTimeField } from '@components/Form/DateTimeField'
 import { Field } from '@components/Form/Field'
+import { FieldPair } from '@components/Form/FieldPair'
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
 
-import { FieldPair } from './FieldPair'
 import type { TripControl } from './useTripForm'
 
 type PeriodFieldsProps = {

@@ -10,7 +10,7 @@ import type { Feature } from 'geojson'
 import { offsetOnScreen } from './camera'
 import { CHART_FONT } from './chartStyle'
 import {
-  buildFeature,
+  buildOverlayFeature,
   buildLineFeature,
   buildOverlay,
   buildPointFeature,
@@ -40,7 +40,7 @@ export function buildAdvisoryOverlay(
 
     const tone = advisory.id === expiredAdvisoryId ? 'neutral' : ADVISORY_TONES[advisory.type]
 
-    return buildFeature(advisory.geometry, {
+    return buildOverlayFeature(advisory.geometry, {
       advisoryId: advisory.id,
       color: colors[TONES[tone].foreground],
       lineWidth: advisory.id === selectedAdvisoryId ? 5 : 2.2

@@ -5,7 +5,7 @@ import type { Palette } from '@constants/colors'
 import { padPosition } from './camera'
 import { CHART_FONT } from './chartStyle'
 import {
-  buildFeature,
+  buildOverlayFeature,
   buildLineFeature,
   buildOverlay,
   buildPointFeature,
@@ -30,7 +30,7 @@ export function buildRouteOverlay(
   draftGeometry: Geometry | null | undefined
 ): ChartOverlay {
   const routeFeatures = routes.filter(route => route.length >= 2).map(buildLineFeature)
-  const features = draftGeometry ? [...routeFeatures, buildFeature(draftGeometry)] : routeFeatures
+  const features = draftGeometry ? [...routeFeatures, buildOverlayFeature(draftGeometry)] : routeFeatures
 
   return buildOverlay('routes', features, [
     { id: 'area', type: 'fill', filter: POLYGON_FILTER, paint: { 'fill-color': colors.primary, 'fill-opacity': 0.2 } },

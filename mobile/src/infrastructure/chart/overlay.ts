@@ -31,14 +31,14 @@ export function buildOverlay(id: string, features: Feature[], layers: LayerWitho
   }
 }
 
-export function buildFeature(geometry: Geometry, properties: GeoJsonProperties = {}): Feature {
+export function buildOverlayFeature(geometry: Geometry, properties: GeoJsonProperties = {}): Feature {
   return { type: 'Feature', geometry, properties }
 }
 
 export function buildPointFeature(position: Position, properties?: GeoJsonProperties): Feature {
-  return buildFeature({ type: 'Point', coordinates: toCoordinate(position) }, properties)
+  return buildOverlayFeature({ type: 'Point', coordinates: toCoordinate(position) }, properties)
 }
 
 export function buildLineFeature(positions: readonly Position[]): Feature {
-  return buildFeature({ type: 'LineString', coordinates: positions.map(toCoordinate) })
+  return buildOverlayFeature({ type: 'LineString', coordinates: positions.map(toCoordinate) })
 }

@@ -1,1 +1,1 @@
-export { TabLayout as default } from '@features/Navigation/TabLayout'
+export { TabNavigator as default } from '@features/Navigation/TabNavigator'

@@ -1,10 +1,9 @@
 import { DateTimeField } from '@components/Form/DateTimeField'
 import { Field } from '@components/Form/Field'
-import { SPACING } from '@constants/layout'
+import { FieldPair } from '@components/Form/FieldPair'
 import type { ReactNode } from 'react'
 import { useController } from 'react-hook-form'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
 import type { FieldGroupProps } from './formTypes'
 
@@ -16,26 +15,19 @@ export function ValidityFields({ control }: FieldGroupProps): ReactNode {
 
   return (
     <Field error={fieldState.error && t('editorConsole.form.validityError')}>
-      <View style={styles.row}>
+      <FieldPair>
         <DateTimeField
           label={t('editorConsole.form.validFrom')}
           value={validFrom.value}
           onChange={validFrom.onChange}
-          style={styles.field}
         />
         <DateTimeField
           label={t('editorConsole.form.validTo')}
           value={validTo.value}
           onChange={validTo.onChange}
           isInvalid={fieldState.invalid}
-          style={styles.field}
         />
-      </View>
+      </FieldPair>
     </Field>
   )
 }
-
-const styles = StyleSheet.create({
-  field: { flex: 1 },
-  row: { alignItems: 'flex-end', flexDirection: 'row', gap: SPACING.sm }
-})

@@ -1,5 +1,5 @@
 import {
-  buildGeometry,
+  buildDraftGeometry,
   findGeometryError,
   type GeometryDraft,
   MIN_VERTEX_COUNTS
@@ -22,7 +22,7 @@ export function GeometryFooter({ draft, onConfirm }: GeometryFooterProps): React
   const isErrorVisible = errorCode !== null && (isSubmitted || errorCode !== 'too_few_vertices')
 
   function submitDraft(): void {
-    const geometry = buildGeometry(draft)
+    const geometry = buildDraftGeometry(draft)
     if (geometry && !errorCode) onConfirm(geometry)
     else setIsSubmitted(true)
   }

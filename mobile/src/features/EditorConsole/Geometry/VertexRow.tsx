@@ -25,11 +25,13 @@ export function VertexRow({ vertexNumber, position, onPress, onRemove }: VertexR
         style={styles.vertex}
       >
         <View style={styles.number}>
-          <AppText variant="small" color="onPrimary" align="center" isBold>
+          <AppText variant="small" color="onPrimary" align="center" isBold allowFontScaling={false}>
             {vertexNumber}
           </AppText>
         </View>
-        <AppText style={styles.position}>{positionText}</AppText>
+        <AppText maxFontSizeMultiplier={1.4} style={styles.position}>
+          {positionText}
+        </AppText>
       </Touchable>
       <IconButton
         icon={X}

@@ -1,4 +1,4 @@
-import { buildGeometry, type GeometryDraft } from '@chakara/domain/editing/geometryDraft'
+import { buildDraftGeometry, type GeometryDraft } from '@chakara/domain/editing/geometryDraft'
 import type { ChartCanvasProps } from '@components/Chart/ChartCanvas'
 
 // More numbered circles than this would cover the line that they belong to.
@@ -9,7 +9,7 @@ export function buildDraftLayers(
   draft: GeometryDraft
 ): Pick<ChartCanvasProps, 'draftGeometry' | 'routes' | 'waypoints'> {
   const { vertices } = draft
-  const draftGeometry = buildGeometry(draft)
+  const draftGeometry = buildDraftGeometry(draft)
 
   return {
     draftGeometry,

@@ -2,11 +2,15 @@ import { SPACING } from '@constants/layout'
 import { Children, type ReactNode } from 'react'
 import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-const MIN_FIELD_WIDTH_DP = 155
+type FieldPairProps = {
+  children: ReactNode
+  /** At a font scale of 1. */
+  minFieldWidth?: number
+}
 
 /** Two fields side by side, or one above the other when the screen is narrow or the font is large. */
-export function FieldPair({ children }: { children: ReactNode }): ReactNode {
-  const flexBasis = MIN_FIELD_WIDTH_DP * useWindowDimensions().fontScale
+export function FieldPair({ children, minFieldWidth = 155 }: FieldPairProps): ReactNode {
+  const flexBasis = minFieldWidth * useWindowDimensions().fontScale
 
   return (
     <View style={styles.pair}>

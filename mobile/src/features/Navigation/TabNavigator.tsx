@@ -59,7 +59,7 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactNode {
   )
 }
 
-export function TabLayout(): ReactNode {
+export function TabNavigator(): ReactNode {
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={props => <TabBar {...props} />}>
       {TABS.map(({ routeName }) => (
