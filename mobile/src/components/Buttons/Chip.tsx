@@ -16,7 +16,7 @@ export function Chip({ label, onPress, isSelected = false, icon }: ChipProps): R
   return (
     <Touchable onPress={onPress} aria-selected={isSelected} style={[styles.chip, isSelected && styles.selected]}>
       {icon && <Icon icon={icon} color={color} size={18} />}
-      <AppText color={color} isBold={isSelected} style={styles.label}>
+      <AppText color={color} style={styles.label}>
         {label}
       </AppText>
     </Touchable>

@@ -35,6 +35,13 @@ describe('a deep link', () => {
     expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected()
   })
 
+  it('leads a signed-out user back to sign-in', async () => {
+    await renderApp('/sign-in-code?email=anto@example.com', { isSignedIn: false })
+    await pressControl('Back')
+
+    expect(screen).toHavePathname('/sign-in')
+  })
+
   it.each(['/settings/alerts', '/sign-in-code', '/sign-in-code?email=anto'])(
     'to %s shows sign-in to a signed-out user',
     async url => {
