@@ -1,8 +1,8 @@
 import { FISHER_ACCOUNT } from '../../dev/sampleData/accounts'
-import { listRouteUrls } from '../../mobile/src/__tests__/support/routeUrls'
 import { createAdvisoryPublisher } from '../support/advisoryPublisher'
 import { createActiveTrip } from '../support/atSea'
 import { expect, test } from '../support/fixtures'
+import { listRouteUrls } from '../support/routeUrls'
 
 const ROUTE_DIRECTORY = new URL('../../mobile/src/app', import.meta.url)
 const ONBOARDING_URLS = ['/sign-in', '/sign-in-code', '/profile-setup']

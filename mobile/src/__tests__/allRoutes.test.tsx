@@ -6,8 +6,9 @@ import { createI18n } from '@locales/i18n'
 import { screen } from '@testing-library/react-native'
 import { StyleSheet } from 'react-native'
 
-import { listRouteUrls } from '@testSupport/routeUrls'
 import { renderStoredApp, STORED_IDS } from '@testSupport/storedData'
+
+import { listRouteUrls } from '../../../e2e/support/routeUrls'
 
 const URLS = listRouteUrls(path.join(__dirname, '../app/(main)'), STORED_IDS)
 
