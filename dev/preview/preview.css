@@ -12,6 +12,12 @@ body {
   min-width: 0;
 }
 
+/* A covered screen keeps its layout, as on a phone. Under `display: none` FlashList measures 0 and renders every row. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
+
 /* Text fields draw their own focus border. */
 input,
 textarea {

@@ -1,4 +1,5 @@
 import { MINUTE_MS } from '@chakara/domain/time/durations'
+import { waitUntilIdle } from '@features/Offline/idleRequests'
 import { useAppServices } from '@hooks/useAppServices'
 import { useIsForeground } from '@hooks/useIsForeground'
 import { useOnlineEffect } from '@hooks/useOnlineEffect'
@@ -45,7 +46,10 @@ export function useAlertDelivery(): void {
   const session = useSession()
   const isForeground = useIsForeground()
 
-  useOnlineEffect(() => collectAlerts(services, session), COLLECTION_INTERVAL_MS)
+  useOnlineEffect(
+    () => waitUntilIdle(session.queryClient).then(() => collectAlerts(services, session)),
+    COLLECTION_INTERVAL_MS
+  )
 
   useEffect(() => void requestInitialPermission(services, session), [services, session])
 

@@ -1,3 +1,4 @@
+import { waitUntilIdle } from '@features/Offline/idleRequests'
 import { useAppServices } from '@hooks/useAppServices'
 import { useOnlineEffect } from '@hooks/useOnlineEffect'
 import { useEffect } from 'react'
@@ -12,7 +13,7 @@ export function DiagnosticsReporter(): null {
 
   useOnlineEffect(() => {
     const { session } = services.sessionStore.getState()
-    if (session) void sendStoredReports(services, session)
+    if (session) void waitUntilIdle(session.queryClient).then(() => sendStoredReports(services, session))
   })
 
   return null

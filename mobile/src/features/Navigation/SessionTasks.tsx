@@ -1,5 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@chakara/domain/time/durations'
 import { useAlertDelivery } from '@features/Alerts/useAlertDelivery'
+import { waitUntilIdle } from '@features/Offline/idleRequests'
 import { useOfflinePrefetch } from '@features/Offline/useOfflinePrefetch'
 import { useAppServices } from '@hooks/useAppServices'
 import { useOnlineEffect } from '@hooks/useOnlineEffect'
@@ -13,8 +14,8 @@ export function SessionTasks(): null {
   const { profileStore, queryClient, syncEngine } = useSession()
 
   useLocationAccessRefresh()
-  useOnlineEffect(() => sessionStore.getState().refreshAccessToken(), HOUR_MS)
-  useOnlineEffect(() => profileStore.syncProfile(), HOUR_MS)
+  useOnlineEffect(() => waitUntilIdle(queryClient).then(sessionStore.getState().refreshAccessToken), HOUR_MS)
+  useOnlineEffect(() => waitUntilIdle(queryClient).then(profileStore.syncProfile), HOUR_MS)
   useOnlineEffect(
     () => queryClient.refetchQueries({ type: 'active', stale: true }, { cancelRefetch: false }),
     MINUTE_MS

@@ -150,3 +150,14 @@ describe('the offline prefetch', () => {
     expect(app.api.listRequests('GET /weather')).toHaveLength(expectedCount)
   })
 })
+
+describe('a start on a weak link', () => {
+  it("sends only the sync beside Home's requests", async () => {
+    const app = await renderAfterPrefetch()
+    suspendResponses(app.api, DATA_ROUTES)
+
+    await app.restart('/', { currentTime: TEST_TIME + DAY_MS })
+
+    expect(new Set(app.api.requests.map(({ route }) => route))).toEqual(new Set([...DATA_ROUTES, 'POST /sync']))
+  })
+})
