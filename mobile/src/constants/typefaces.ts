@@ -25,6 +25,8 @@ export type Typeface = {
   assets: Record<string, number>
   /** Android clips a text to its lines, so each scale fits the highest and lowest vowel marks of that script. */
   lineHeightScale: number
+  /** Replaces "·" in a font that gives it no width, where it would read as a decimal point. */
+  middleDot?: string
 }
 
 function defineTypeface(name: string, mediumAsset: number, boldAsset: number, lineHeightScale: number): Typeface {
@@ -34,7 +36,10 @@ function defineTypeface(name: string, mediumAsset: number, boldAsset: number, li
   return { mediumFamily, boldFamily, assets: { [mediumFamily]: mediumAsset, [boldFamily]: boldAsset }, lineHeightScale }
 }
 
-const DEVANAGARI = defineTypeface('AnekDevanagari', AnekDevanagari_500Medium, AnekDevanagari_700Bold, 1.2)
+const DEVANAGARI = {
+  ...defineTypeface('AnekDevanagari', AnekDevanagari_500Medium, AnekDevanagari_700Bold, 1.2),
+  middleDot: '·\u00A0'
+}
 
 /** Every typeface includes Latin letters and digits. */
 export const TYPEFACES: Record<LanguageCode, Typeface> = {

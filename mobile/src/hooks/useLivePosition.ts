@@ -7,8 +7,6 @@ import { useAppServices } from './useAppServices'
 import { useCurrentTime } from './useCurrentTime'
 import { useLocationReceiver } from './useLocationReceiver'
 
-export { READING_LIFETIME_MS } from '@chakara/domain/navigation/readingAge'
-
 export type LivePosition =
   | { state: 'denied' | 'searching'; reading: null }
   /** In the state `lost`, `reading` is older than 60 s and must not be used as the current position. */

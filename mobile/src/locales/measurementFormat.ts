@@ -14,7 +14,10 @@ export function formatNumber(value: number | null, decimalCount: number): string
   return value === null ? MISSING_VALUE : roundToDecimals(value, decimalCount).toFixed(decimalCount)
 }
 
-export function buildMeasurement(value: string, unit: string): Measurement {
+export function buildMeasurement(value: string, unitText: string): Measurement {
+  // A word joiner keeps a unit in an Indian script from breaking after its slash.
+  const unit = unitText.replace(/\/(?![a-z])/, '/\u2060')
+
   return { value, unit, text: value === MISSING_VALUE ? value : `${value}${NO_BREAK_SPACE}${unit}` }
 }
 

@@ -114,7 +114,6 @@ const styles = StyleSheet.create({
     alignSelf: 'flex-start',
     borderRadius: 2,
     fontSize: 11,
-    marginLeft: -3,
     opacity: 0.9,
     paddingHorizontal: 3
   },

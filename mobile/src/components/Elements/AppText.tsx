@@ -2,7 +2,7 @@ import type { ColorToken } from '@constants/colors'
 import type { Typeface } from '@constants/typefaces'
 import { TEXT_VARIANTS, type TextVariant } from '@constants/typography'
 import { useAppearance } from '@hooks/useAppearance'
-import type { ReactNode } from 'react'
+import { Children, type ReactNode } from 'react'
 import { Platform, Text, type TextProps, type TextStyle } from 'react-native'
 
 type AppTextProps = TextProps & {
@@ -33,8 +33,14 @@ function calculateLineHeight(variant: TextVariant, { lineHeightScale }: Typeface
   return lineHeightScale * (variant === 'figure' ? lineHeight : Math.max(lineHeight, fontSize * MIN_SCRIPT_LINE_RATIO))
 }
 
+function replaceMiddleDots(children: ReactNode, { middleDot }: Typeface): ReactNode {
+  if (!middleDot) return children
+
+  return Children.map(children, child => (typeof child === 'string' ? child.replaceAll('·', middleDot) : child))
+}
+
 export function AppText(props: AppTextProps): ReactNode {
-  const { variant = 'body', color = 'text', isBold, align, isInline, style, ...textProps } = props
+  const { variant = 'body', color = 'text', isBold, align, isInline, style, children, ...textProps } = props
   const { colors, typeface, fontScale } = useAppearance()
   const metrics = TEXT_VARIANTS[variant]
   const isScalable = props.allowFontScaling ?? true
@@ -59,6 +65,8 @@ export function AppText(props: AppTextProps): ReactNode {
       // Unlike View, Text does not translate aria-live.
       accessibilityLiveRegion={props['aria-live'] === 'off' ? 'none' : props['aria-live']}
       style={[textStyle, style]}
-    />
+    >
+      {replaceMiddleDots(children, typeface)}
+    </Text>
   )
 }

@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller'
 
 import { Screen } from '../Layout/Screen'
 import { ScreenHeader } from '../Layout/ScreenHeader'
+import { ModalBanner } from './ModalBanner'
 
 type ModalScreenProps = { title: string; subtitle?: string; onClose: () => void; children: ReactNode }
 
@@ -11,6 +12,7 @@ type ModalScreenProps = { title: string; subtitle?: string; onClose: () => void;
 export function ModalScreen({ title, subtitle, onClose, children }: ModalScreenProps): ReactNode {
   return (
     <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" onRequestClose={onClose}>
+      <ModalBanner />
       <Screen>
         <ScreenHeader title={title} subtitle={subtitle} onBack={onClose} />
         <KeyboardAvoidingView behavior="padding" style={styles.content}>

@@ -10,6 +10,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { IconButton } from '../Buttons/IconButton'
 import { AppText } from '../Elements/AppText'
 import { ActionBar } from '../Layout/ActionBar'
+import { ModalBanner } from './ModalBanner'
 
 type ModalSheetProps = Pick<ModalProps, 'visible' | 'onDismiss'> & {
   title: string
@@ -36,6 +37,7 @@ export function ModalSheet({ title, onClose, children, action, ...modalProps }: 
     >
       {/* The keyboard covers the bottom inset, which the sheet already pads. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={styles.container}>
+        <ModalBanner />
         <Pressable aria-hidden onPress={onClose} style={[styles.backdrop, { minHeight: insets.top + SPACING.xxl }]} />
         <View onAccessibilityEscape={onClose} style={[styles.sheet, { paddingBottom: insets.bottom }]}>
           <View style={styles.header}>

@@ -25,10 +25,10 @@ export function StaleDataBar({ requestState, updatedAt }: StaleDataBarProps): Re
   return (
     <View accessible style={styles.bar}>
       <Icon icon={isOffline ? CloudOff : CloudAlert} size={18} />
-      <AppText variant="small" isBold>
+      <AppText variant="small" isBold maxFontSizeMultiplier={1.4}>
         {t(isOffline ? 'common.offline' : 'common.notUpdated')}
       </AppText>
-      <AppText variant="small" color="textMuted">
+      <AppText variant="small" color="textMuted" maxFontSizeMultiplier={1.4}>
         {lastUpdatedText}
       </AppText>
     </View>

@@ -19,6 +19,12 @@ describe('AppText', () => {
     expect(getLineHeight('km/h')).toBeUndefined()
   })
 
+  it('keeps a middle dot apart from the next number in Hindi', () => {
+    renderComponent(<AppText>120° · 14.2</AppText>, { typeface: TYPEFACES.hi })
+
+    expect(screen.getByText(/14\.2/).children).toEqual(['120° ·\u00A0 14.2'])
+  })
+
   it('passes aria-live as the native property', () => {
     renderComponent(<AppText aria-live="assertive">Turn back</AppText>)
 
