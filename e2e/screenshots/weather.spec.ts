@@ -13,7 +13,17 @@ async function openWeather(phone, url = '/weather') {
 
 // A change of viewport resets the scroll position, so each size has its own test.
 for (const viewport of [DEFAULT_VIEWPORT, { width: 360, height: 640 }, { width: 320, height: 640 }]) {
-  const variants = ['night', 'day'].map(theme => ({ theme, viewport }))
+  // At 320 dp the rows have the layout that a phone selects for a large font scale.
+  const longTextVariants = viewport.width === 320 ? [{ language: 'ta' }, { fontScale: 2 }] : []
+  const variants = [{ theme: 'night' }, { theme: 'day' }, ...longTextVariants].map(variant => ({
+    ...variant,
+    viewport
+  }))
+
+  async function captureAtViewport(phone, name) {
+    await captureScreen(phone, name, variants)
+    await phone.page.setViewportSize(viewport)
+  }
 
   test(`weather at ${viewport.width} dp`, async ({ createPhone, backend }) => {
     const phone = await createPhone({ viewport })
@@ -21,16 +31,16 @@ for (const viewport of [DEFAULT_VIEWPORT, { width: 360, height: 640 }, { width: 
     await phone.setPosition(MUNAMBAM)
     await phone.signIn()
     await openWeather(phone, '/weather?source=landingCentre')
-    await captureScreen(phone, 'weather-hours', variants)
+    await captureAtViewport(phone, 'weather-hours')
     await phone.getControl(/^Chart of wind/, 'img').click({ position: { x: 0.28 * viewport.width, y: 80 } })
     await phone.pressControl(/^16:30, Strong wind/)
-    await captureScreen(phone, 'weather-hour-details', variants)
+    await captureAtViewport(phone, 'weather-hour-details')
     await phone.pressControl('7 days', 'radio')
-    await captureScreen(phone, 'weather-days', variants)
+    await captureAtViewport(phone, 'weather-days')
     await phone.pressControl(/^Sun, 11 Oct/)
-    await captureScreen(phone, 'weather-day-hours', variants)
+    await captureAtViewport(phone, 'weather-day-hours')
     await phone.pressControl('Choose a place')
-    await captureScreen(phone, 'weather-places', variants)
+    await captureAtViewport(phone, 'weather-places')
   })
 }
 

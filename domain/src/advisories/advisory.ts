@@ -64,7 +64,7 @@ export type Advisory = AdvisoryInput & {
   updatedAt: string
 }
 
-export const advisoryIdsSchema = z.array(uuidSchema).min(1).max(MAX_ADVISORY_BATCH_SIZE)
+const advisoryIdsSchema = z.array(uuidSchema).min(1).max(MAX_ADVISORY_BATCH_SIZE)
 
 /** The body of `POST /advisories/withdraw`. */
 export const withdrawalSchema = z.object({ ids: advisoryIdsSchema })

@@ -6,7 +6,7 @@ import { isAdvisoryActive } from './validity'
 export type NoZonesReason = NoPfzReason | 'not_published' | 'not_downloaded'
 
 /** `reason` is `null` exactly when `zoneCount` is above 0. */
-export type ZoneAvailability = { zoneCount: number; reason: NoZonesReason | null }
+type ZoneAvailability = { zoneCount: number; reason: NoZonesReason | null }
 
 // An older list does not show that nothing is published: zones can have been published since.
 const MAX_CONFIRMATION_AGE_MS = HOUR_MS

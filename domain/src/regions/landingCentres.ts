@@ -3,7 +3,7 @@ import type { Position } from '../geo/position'
 import { REGION_IDS, type RegionId } from './regions'
 
 export type LandingCentre = Position & { name: string }
-export type RegionalLandingCentre = LandingCentre & { region: RegionId }
+type RegionalLandingCentre = LandingCentre & { region: RegionId }
 
 /** The first entry of a region is its default. Positions are approximate: see docs/data-sources.md. */
 export const LANDING_CENTRES: Record<RegionId, [LandingCentre, ...LandingCentre[]]> = {

@@ -7,7 +7,7 @@ import type { TideStation } from './tide'
 const MAX_STATION_DISTANCE_KM = 150
 
 /** `regionId` is set when location is denied, and then replaces the distance limit. */
-export type StationSearch = { origin: Position; regionId: RegionId | null }
+type StationSearch = { origin: Position; regionId: RegionId | null }
 
 /** Returns the stations that may be chosen automatically, nearest first. Those whose table has ended go last. */
 export function rankTideStations(

@@ -5,13 +5,13 @@ import type { RegionId } from '../regions/regions'
 export const MAX_TIDE_DAY_COUNT = 60
 
 export const TIDE_KINDS = ['high', 'low'] as const
-export type TideKind = (typeof TIDE_KINDS)[number]
+type TideKind = (typeof TIDE_KINDS)[number]
 
 /** The level from which heights are measured. Heights on different datums are not comparable. */
-export type TideDatum = 'chart_datum' | 'lowest_astronomical_tide'
+type TideDatum = 'chart_datum' | 'lowest_astronomical_tide'
 
 /** `source` is a display name, such as "INCOIS". */
-export type TideProvenance = { source: string; datum: TideDatum }
+type TideProvenance = { source: string; datum: TideDatum }
 
 /** All events of one station on one IST date have the same `source` and `datum`. */
 export type TideEvent = TideProvenance & { stationId: string; time: string; kind: TideKind; heightM: number }

@@ -2,10 +2,10 @@
 export const STRONG_WIND_MPS = 10.8
 
 /** The level of an INCOIS high-wave watch. */
-export const ROUGH_WAVE_HEIGHT_M = 2
+const ROUGH_WAVE_HEIGHT_M = 2
 
 /** The level of an INCOIS high-wave alert. */
-export const HIGH_WAVE_HEIGHT_M = 3
+const HIGH_WAVE_HEIGHT_M = 3
 
 /** Returns `null` below the level of a high-wave watch. */
 export function classifyWaves(waveHeightM: number | null): 'highWaves' | 'roughSea' | null {

@@ -1,38 +1,32 @@
 import { groupByValidity } from '@chakara/domain/advisories/validityGroups'
 import { type RegionId, regionIdSchema } from '@chakara/domain/regions/regions'
-import { SelectButton } from '@components/Form/SelectButton'
 import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import { Screen } from '@components/Layout/Screen'
-import { ScreenHeader } from '@components/Layout/ScreenHeader'
 import { SkeletonList } from '@components/States/Skeleton'
 import { StaleDataBar } from '@components/States/StaleDataBar'
 import { ClockNotice } from '@features/Safety/ClockNotice'
 import { useAdvisories } from '@hooks/useAdvisories'
 import { useAgeSubtitle } from '@hooks/useAgeSubtitle'
 import { useCurrentTime } from '@hooks/useCurrentTime'
-import { useRegionOptions } from '@hooks/useRegionOptions'
 import { useViewedRegion } from '@hooks/useViewedRegion'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import { type ReactNode, useEffectEvent, useLayoutEffect } from 'react'
-import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
 
+import { AdvisoriesHeader } from './AdvisoriesHeader'
 import { categoryParameterSchema } from './advisoryCategories'
 import { AdvisoryList } from './AdvisoryList'
 import { CategoryChips } from './CategoryChips'
 import { useEmptyExplanation } from './useEmptyExplanation'
 
 export function AdvisoriesScreen(): ReactNode {
-  const { t } = useTranslation()
   const router = useRouter()
   const parameters = useLocalSearchParams()
   const category = categoryParameterSchema.parse(parameters.type)
   const linkedRegionId = regionIdSchema.safeParse(parameters.region).data
   const { regionId, landingCentre, nearbyRegionIds, selectRegion } = useViewedRegion()
-  const regionOptions = useRegionOptions()
   const currentTime = useCurrentTime()
   const result = useAdvisories(nearbyRegionIds)
-  const subtitle = useAgeSubtitle(result)
+  const ageText = useAgeSubtitle(result)
   const explanation = useEmptyExplanation(category, result, regionId, currentTime)
   const categoryAdvisories = result.advisories.filter(({ type }) => type === category)
 
@@ -48,11 +42,7 @@ export function AdvisoriesScreen(): ReactNode {
 
   return (
     <Screen>
-      <ScreenHeader title={t('advisories.title')} subtitle={subtitle}>
-        <View style={styles.regionPicker}>
-          <SelectButton label={t('common.region')} options={regionOptions} value={regionId} onChange={changeRegion} />
-        </View>
-      </ScreenHeader>
+      <AdvisoriesHeader regionId={regionId} ageText={ageText} onChange={changeRegion} />
       <StaleDataBar requestState={result.requestState} updatedAt={result.updatedAt} />
       <ClockNotice />
       <CategoryChips
@@ -76,7 +66,3 @@ export function AdvisoriesScreen(): ReactNode {
     </Screen>
   )
 }
-
-const styles = StyleSheet.create({
-  regionPicker: { maxWidth: '45%' }
-})

@@ -58,7 +58,7 @@ export function AdvisoryRow({ advisory, course }: { advisory: Advisory; course?:
               <Figure size="heading" measurement={direction} appearance={appearance} />
             </View>
           ) : (
-            <AppText isBold color={isExpired ? 'textMuted' : 'text'}>
+            <AppText isBold maxFontSizeMultiplier={1.7} color={isExpired ? 'textMuted' : 'text'}>
               {title}
             </AppText>
           )}

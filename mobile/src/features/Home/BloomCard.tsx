@@ -7,7 +7,6 @@ import { formatValidity } from '@features/Advisories/validityText'
 import type { AdvisoriesResult } from '@hooks/useAdvisories'
 import { useTimeFormat } from '@hooks/useTimeFormat'
 import { useViewedRegion } from '@hooks/useViewedRegion'
-import { formatAdvisoryTitle } from '@locales/advisoryTitle'
 import Droplets from 'lucide-react-native/icons/droplets'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -43,8 +42,9 @@ export function BloomCard({ result, currentTime }: { result: AdvisoriesResult; c
       tone="bloom"
       title={t('home.blooms.count', { count: blooms.length })}
       details={[
-        maxSeverity ? t(`common.bloomSeverity.${maxSeverity}`) : formatAdvisoryTitle(t, worstBloom),
-        formatValidity(t, worstBloom, currentTime)
+        maxSeverity && t(`common.bloomSeverity.${maxSeverity}`),
+        formatValidity(t, worstBloom, currentTime),
+        worstBloom.sourceAgency
       ]}
     />
   )

@@ -45,7 +45,7 @@ export function CurrentCard({ result, currentHour, currentTime }: CurrentCardPro
       rotationDeg={currentDirDeg ?? 0}
       tone="current"
       title={t('home.currents.title', { speed: formatCurrentSpeed(currentSpeedKn).text })}
-      details={[direction, origin]}
+      details={[direction, origin, nearest?.advisory.sourceAgency]}
     />
   )
 }

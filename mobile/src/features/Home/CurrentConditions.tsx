@@ -19,7 +19,7 @@ export function CurrentConditions({ hour, position, currentTime }: CurrentCondit
 
   return (
     <View style={styles.row}>
-      <View style={styles.column}>
+      <View style={styles.wind}>
         <Figure
           size="figure"
           appearance="onBrand"
@@ -29,13 +29,13 @@ export function CurrentConditions({ hour, position, currentTime }: CurrentCondit
         {hour.windDirDeg !== null && (
           <View style={styles.direction}>
             <FlowArrow directionDeg={hour.windDirDeg} convention="from" color="onBrandMuted" size={18} />
-            <AppText variant="small" color="onBrandMuted" style={styles.directionText}>
+            <AppText variant="small" color="onBrandMuted" maxFontSizeMultiplier={1.5} style={styles.directionText}>
               {t('weather.value.from', { direction: formatCompassPoint(hour.windDirDeg) })}
             </AppText>
           </View>
         )}
       </View>
-      <View style={styles.column}>
+      <View style={styles.waves}>
         <Figure
           size="figure"
           appearance="onBrand"
@@ -43,7 +43,7 @@ export function CurrentConditions({ hour, position, currentTime }: CurrentCondit
           measurement={formatMetres(hour.waveHeightM, 1)}
         />
         {hour.wavePeriodS !== null && (
-          <AppText variant="small" color="onBrandMuted">
+          <AppText variant="small" color="onBrandMuted" maxFontSizeMultiplier={1.5}>
             {t('home.weather.wavePeriod', { seconds: Math.round(hour.wavePeriodS) })}
           </AppText>
         )}
@@ -59,9 +59,10 @@ export function CurrentConditions({ hour, position, currentTime }: CurrentCondit
 }
 
 const styles = StyleSheet.create({
-  column: { flex: 1 },
   direction: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs },
   directionText: { flexShrink: 1 },
   row: { flexDirection: 'row', gap: SPACING.sm },
-  symbol: { alignItems: 'center', gap: SPACING.md, justifyContent: 'flex-end', minWidth: 48 }
+  symbol: { alignItems: 'center', gap: SPACING.md, justifyContent: 'flex-end', minWidth: 48 },
+  waves: { flex: 4 },
+  wind: { flex: 5 }
 })

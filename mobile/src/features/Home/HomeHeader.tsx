@@ -13,9 +13,10 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
-import { StyleSheet, View } from 'react-native'
+import { StyleSheet, useWindowDimensions, View } from 'react-native'
 
-const MAX_LARGE_TITLE_LENGTH = 22
+/** The window width that each character of a large title needs, with the buttons beside it. */
+const WINDOW_WIDTH_PER_CHARACTER = 21
 
 type HomeHeaderProps = { currentTime: number; updatedAt: number | null; children: ReactNode }
 
@@ -27,19 +28,20 @@ export function HomeHeader({ currentTime, updatedAt, children }: HomeHeaderProps
   const { regionId, landingCentre, selectRegion } = useViewedRegion()
   const lastUpdatedText = useLastUpdatedText(updatedAt)
   const title = `${landingCentre.name}, ${t(`regions.${regionId}`)}`
+  const isTitleLarge = title.length * WINDOW_WIDTH_PER_CHARACTER <= useWindowDimensions().width
 
   return (
     <View style={styles.header}>
-      <Select
-        label={t('common.region')}
-        options={regionOptions}
-        value={regionId}
-        onChange={selectRegion}
-        style={styles.region}
-      >
-        <View style={styles.titleRow}>
+      <View style={styles.controls}>
+        <Select
+          label={t('common.region')}
+          options={regionOptions}
+          value={regionId}
+          onChange={selectRegion}
+          style={styles.region}
+        >
           <AppText
-            variant={title.length > MAX_LARGE_TITLE_LENGTH ? 'body' : 'heading'}
+            variant={isTitleLarge ? 'heading' : 'body'}
             isBold
             color="onBrand"
             maxFontSizeMultiplier={1.3}
@@ -48,32 +50,26 @@ export function HomeHeader({ currentTime, updatedAt, children }: HomeHeaderProps
             {title}
           </AppText>
           <Icon icon={ChevronDown} color="onBrand" />
-        </View>
-        <AppText variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>
-          {joinFacts([formatDate(currentTime), lastUpdatedText])}
-        </AppText>
-      </Select>
-      <IconButton
-        variant="onBrand"
-        icon={LifeBuoy}
-        color="dangerOnBrand"
-        label={t('home.help')}
-        onPress={() => router.navigate('/help')}
-      />
-      {children}
+        </Select>
+        <IconButton
+          variant="onBrand"
+          icon={LifeBuoy}
+          color="dangerOnBrand"
+          label={t('home.help')}
+          onPress={() => router.navigate('/help')}
+        />
+        {children}
+      </View>
+      <AppText variant="caption" color="onBrandMuted" maxFontSizeMultiplier={1.3}>
+        {joinFacts([formatDate(currentTime), lastUpdatedText])}
+      </AppText>
     </View>
   )
 }
 
 const styles = StyleSheet.create({
-  header: {
-    alignItems: 'flex-start',
-    flexDirection: 'row',
-    gap: SPACING.sm,
-    paddingHorizontal: SPACING.lg,
-    paddingTop: SPACING.sm
-  },
-  region: { flex: 1, justifyContent: 'center' },
-  title: { flexShrink: 1 },
-  titleRow: { alignItems: 'center', flexDirection: 'row', gap: SPACING.xs }
+  controls: { alignItems: 'flex-start', flexDirection: 'row', gap: SPACING.sm },
+  header: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  region: { alignItems: 'center', flex: 1, flexDirection: 'row', gap: SPACING.xs },
+  title: { flexShrink: 1 }
 })

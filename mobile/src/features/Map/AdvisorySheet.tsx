@@ -17,7 +17,9 @@ import { useWindowDimensions, View } from 'react-native'
 import { AdvisorySheetHeader } from './AdvisorySheetHeader'
 
 const HANDLE_HEIGHT = 12
-const MAX_WINDOW_FRACTION = 0.55
+/** For the tab bar, the footer, the toolbar and a strip of chart. */
+const RESERVED_WINDOW_HEIGHT = 350
+const MIN_HEIGHT_LIMIT = 200
 
 type AdvisorySheetProps = LocatedAdvisory & { onHeightChange: (height: number) => void; onClose: () => void }
 
@@ -32,7 +34,7 @@ export function AdvisorySheet({ onHeightChange, onClose, ...locatedAdvisory }: A
   const styles = useStyles()
   const { t } = useTranslation()
   const router = useRouter()
-  const maxHeight = useWindowDimensions().height * MAX_WINDOW_FRACTION
+  const maxHeight = Math.max(useWindowDimensions().height - RESERVED_WINDOW_HEIGHT, MIN_HEIGHT_LIMIT)
   const isZone = advisory.type === 'pfz'
   useHardwareBack(true, onClose)
 

@@ -25,17 +25,23 @@ export function AdvisorySheetHeader(props: LocatedAdvisory & { onClose: () => vo
   return (
     <View style={styles.header}>
       <View style={styles.texts}>
-        <AppText variant="small" color="textMuted">
+        <AppText variant="small" color="textMuted" maxFontSizeMultiplier={1.3}>
           {joinFacts([t(`common.advisoryType.${advisory.type}`), validity, advisory.sourceAgency])}
         </AppText>
         <View style={styles.titleRow}>
           <View style={styles.title}>
             <View style={[styles.swatch, { backgroundColor: swatchColor }]} />
-            <AppText variant="heading" role="heading" aria-live="polite" style={styles.titleText}>
+            <AppText
+              variant="heading"
+              role="heading"
+              aria-live="polite"
+              maxFontSizeMultiplier={1.3}
+              style={styles.titleText}
+            >
               {formatAdvisoryTitle(t, advisory)}
             </AppText>
           </View>
-          <AppText color="textMuted">
+          <AppText color="textMuted" maxFontSizeMultiplier={1.3}>
             {formatCoverage(t, props) ?? t('advisories.list.origin', { landingCentre: origin.name })}
           </AppText>
         </View>

@@ -2,7 +2,6 @@ import type { RegionId } from '@chakara/domain/regions/regions'
 import { findWarning } from '@chakara/domain/safety/safetyStatus'
 import { AppText } from '@components/Elements/AppText'
 import { Notice } from '@components/States/Notice'
-import { StaleDataBar } from '@components/States/StaleDataBar'
 import { SPACING } from '@constants/layout'
 import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
 import { buildAdvisoryHref } from '@features/Advisories/advisoryRoutes'
@@ -11,8 +10,8 @@ import { useEmptyExplanation } from '@features/Advisories/useEmptyExplanation'
 import { formatValidity } from '@features/Advisories/validityText'
 import { ClockNotice } from '@features/Safety/ClockNotice'
 import type { AdvisoriesResult } from '@hooks/useAdvisories'
-import { useAgeSubtitle } from '@hooks/useAgeSubtitle'
 import { useCurrentTime } from '@hooks/useCurrentTime'
+import { useLastUpdatedText } from '@hooks/useLastUpdatedText'
 import { useRouter } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
@@ -26,24 +25,26 @@ export function MapStatus({ result, regionId }: { result: AdvisoriesResult; regi
   const { t } = useTranslation()
   const router = useRouter()
   const currentTime = useCurrentTime()
-  const subtitle = useAgeSubtitle(result)
+  const lastUpdatedText = useLastUpdatedText(result.updatedAt)
   const explanation = useEmptyExplanation('pfz', result, regionId, currentTime)
   const isFetching = requestState === 'fetching'
-  const ageText = isFetching ? t('map.updating') : subtitle
+  const stateTexts = {
+    fetching: t('map.updating'),
+    succeeded: null,
+    offline: t('common.offline'),
+    failed: t('common.notUpdated')
+  }
   const regionAdvisories = advisories.filter(({ region }) => region === regionId)
   const warning = findWarning(regionAdvisories, currentTime)
 
   return (
     <>
       <FloatingCard isCompact>
-        <StaleDataBar requestState={requestState} updatedAt={result.updatedAt} />
-        {ageText && (
-          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.3} style={styles.age}>
-            {ageText}
-          </AppText>
-        )}
+        <AppText variant="caption" maxFontSizeMultiplier={1.3} style={styles.age}>
+          {joinFacts([stateTexts[requestState], lastUpdatedText])}
+        </AppText>
       </FloatingCard>
-      <ClockNotice />
+      <ClockNotice isFullWidth={false} />
       {warning && (
         <FloatingCard>
           <Notice

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next'
 import { useIsClockWrong } from './useIsClockWrong'
 
 /** Renders only while the phone's clock is wrong. */
-export function ClockNotice(): ReactNode {
+export function ClockNotice({ isFullWidth = true }: { isFullWidth?: boolean }): ReactNode {
   const { t } = useTranslation()
   if (!useIsClockWrong()) return null
 
-  return <Notice tone="caution" icon={ClockAlert} message={t('safety.clockWrong.detail')} isFullWidth />
+  return <Notice tone="caution" icon={ClockAlert} message={t('safety.clockWrong.detail')} isFullWidth={isFullWidth} />
 }

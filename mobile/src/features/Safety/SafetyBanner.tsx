@@ -30,6 +30,9 @@ import { StyleSheet, View } from 'react-native'
 import { describeSafetyStatus, type UnitFormat } from './safetyText'
 import { useSafetyStatus } from './useSafetyStatus'
 
+// At a larger scale the banner would end below the first screen.
+const MAX_FONT_SCALE = 1.5
+
 const APPEARANCES: Record<SafetyStatus['kind'], { tone: Tone; icon: LucideIcon }> = {
   warning: { tone: 'danger', icon: OctagonAlert },
   highWaves: { tone: 'danger', icon: OctagonAlert },
@@ -79,16 +82,16 @@ export function SafetyBanner({ position, regionIds, weatherHref = '/weather' }: 
     >
       <Icon icon={icon} color={foreground} size={26} />
       <View style={styles.texts}>
-        <AppText isBold color={tone === 'neutral' ? 'text' : foreground}>
+        <AppText isBold maxFontSizeMultiplier={MAX_FONT_SCALE} color={tone === 'neutral' ? 'text' : foreground}>
           {isChecking ? t('safety.checking') : title}
         </AppText>
         {!isChecking && (
-          <AppText variant="small" color={foreground}>
+          <AppText variant="small" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {detail}
           </AppText>
         )}
         {isFromOldForecast && (
-          <AppText variant="small" color={foreground}>
+          <AppText variant="small" color={foreground} maxFontSizeMultiplier={MAX_FONT_SCALE}>
             {t('safety.forecastAge', { age: formatAge(forecastUpdatedAt, currentTime) })}
           </AppText>
         )}

@@ -4,6 +4,7 @@ import { Icon } from '@components/Elements/Icon'
 import { useInputStyles } from '@components/Form/useInputStyles'
 import { OptionSheet } from '@components/Sheets/OptionSheet'
 import { SPACING } from '@constants/layout'
+import { joinFacts } from '@features/Advisories/factText'
 import { useLocationAccess } from '@hooks/useLocationAccess'
 import Anchor from 'lucide-react-native/icons/anchor'
 import ChevronDown from 'lucide-react-native/icons/chevron-down'
@@ -38,7 +39,7 @@ export function StationPicker({ tides, onSelect }: StationPickerProps): ReactNod
         <View style={styles.texts}>
           <AppText isBold>{station?.name ?? title}</AppText>
           <AppText variant="small" color="textMuted">
-            {isNearest ? `${t('tides.station.nearest')} · ${distance}` : distance}
+            {joinFacts([isNearest && t('tides.station.nearest'), distance])}
           </AppText>
         </View>
         <Icon icon={ChevronDown} color="textMuted" />

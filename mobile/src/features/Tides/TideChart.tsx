@@ -20,6 +20,8 @@ const AXIS_HEIGHT = 26
 /** The space above the curve holds the labels of the highs and "Now", and the space below those of the lows. */
 const CURVE_EXTENT = { top: 52, bottom: PLOT_HEIGHT - 36 }
 const LABEL_HALF_WIDTH = 24
+/** Fits the longest translation of "Now". */
+const NOW_LABEL_HALF_WIDTH = 38
 const AXIS_HOURS = [6, 12, 18]
 
 type TideChartProps = { day: TideDay; state: TideState | null; sunTimes: SunTimes | null; currentTime: number }
@@ -36,7 +38,8 @@ export function TideChart({ day, state, sunTimes, currentTime }: TideChartProps)
   const scale = createCurveScale(points, { startTime, endTime: startTime + DAY_MS, width, ...CURVE_EXTENT })
   const { getX, getY } = scale
   const markers = day.events.map(event => ({ ...event, x: getX(toEpochMs(event.time)), y: getY(event.heightM) }))
-  const clampLabelX = (x: number): number => Math.max(LABEL_HALF_WIDTH, Math.min(x, width - LABEL_HALF_WIDTH))
+  const clampLabelX = (x: number, halfWidth = LABEL_HALF_WIDTH): number =>
+    Math.max(halfWidth, Math.min(x, width - halfWidth))
   const currentX = getX(currentTime)
   const isLineObstructed = markers.some(
     ({ kind, x }) => kind === 'high' && Math.abs(clampLabelX(x) - currentX) < LABEL_HALF_WIDTH
@@ -81,7 +84,7 @@ export function TideChart({ day, state, sunTimes, currentTime }: TideChartProps)
           isEmphasised
         />
       ))}
-      {state && <ChartLabel text={t('time.now')} centreX={clampLabelX(currentX)} top={6} />}
+      {state && <ChartLabel text={t('time.now')} centreX={clampLabelX(currentX, NOW_LABEL_HALF_WIDTH)} top={6} />}
       {AXIS_HOURS.map(hour => startTime + hour * HOUR_MS).map(time => (
         <ChartLabel key={time} text={formatIstTime(time)} centreX={getX(time)} top={PLOT_HEIGHT + 4} />
       ))}

@@ -1,6 +1,7 @@
 import type { Advisory } from '@chakara/domain/advisories/advisory'
 import { Notice } from '@components/States/Notice'
 import { buildAdvisoryHref } from '@features/Advisories/advisoryRoutes'
+import { joinFacts } from '@features/Advisories/factText'
 import { formatAdvisoryTitle } from '@locales/advisoryTitle'
 import { useRouter } from 'expo-router'
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert'
@@ -15,7 +16,7 @@ export function TideNote({ note }: { note: Advisory }): ReactNode {
     <Notice
       tone="caution"
       icon={TriangleAlert}
-      message={`${formatAdvisoryTitle(t, note)} · ${note.sourceAgency}`}
+      message={joinFacts([formatAdvisoryTitle(t, note), note.sourceAgency])}
       action={{ label: t('tides.readNote'), onPress: () => router.navigate(buildAdvisoryHref(note)) }}
       isFullWidth
     />

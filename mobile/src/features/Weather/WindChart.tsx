@@ -6,7 +6,7 @@ import { SPACING } from '@constants/layout'
 import { useAppearance } from '@hooks/useAppearance'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { useTimeFormat } from '@hooks/useTimeFormat'
-import type { ReactNode } from 'react'
+import { type ReactNode, useState } from 'react'
 import { useTranslation } from 'react-i18next'
 import { type GestureResponderEvent, Pressable, StyleSheet, useWindowDimensions, View } from 'react-native'
 import Svg, { Line } from 'react-native-svg'
@@ -17,8 +17,7 @@ import { THRESHOLD_DASHES, WindBars } from './WindBars'
 export const LISTED_HOUR_COUNT = 48
 
 const LEGEND_LINE_WIDTH = 17
-/** An axis label before this index would overlap the label "Now". */
-const FIRST_LABELLED_INDEX = 8
+const AXIS_LABEL_HALF_WIDTH = 26
 
 type WindChartProps = { hours: HourlyForecast[]; selectedTime: string | null; onSelect: (time: string) => void }
 
@@ -28,7 +27,9 @@ export function WindChart({ hours, selectedTime, onSelect }: WindChartProps): Re
   const { colors } = useAppearance()
   const { formatSpeed } = useMeasurementFormat()
   const { formatWeekday, formatDateTime } = useTimeFormat()
-  const width = useWindowDimensions().width - 2 * SPACING.lg
+  const windowWidth = useWindowDimensions().width
+  const width = windowWidth - 2 * SPACING.lg
+  const [nowLabelWidth, setNowLabelWidth] = useState(0)
   const hourWidth = width / LISTED_HOUR_COUNT
   const peak = hours.reduce((first, second) =>
     (second.windSpeedMps ?? 0) > (first.windSpeedMps ?? 0) ? second : first
@@ -43,11 +44,20 @@ export function WindChart({ hours, selectedTime, onSelect }: WindChartProps): Re
 
   function renderAxisLabel({ time }: HourlyForecast, index: number): ReactNode {
     const timeOfDay = formatIstTime(time)
-    if (index < FIRST_LABELLED_INDEX || (timeOfDay !== '00:30' && timeOfDay !== '12:30')) return null
+    const x = (index + 0.5) * hourWidth
+    const isOverlappingNow = x - AXIS_LABEL_HALF_WIDTH < nowLabelWidth
+    if (isOverlappingNow || (timeOfDay !== '00:30' && timeOfDay !== '12:30')) return null
 
     const text = timeOfDay === '00:30' ? formatWeekday(time) : timeOfDay
 
-    return <ChartLabel key={time} text={text} centreX={SPACING.lg + (index + 0.5) * hourWidth} top={0} />
+    return (
+      <ChartLabel
+        key={time}
+        text={text}
+        centreX={Math.min(SPACING.lg + x, windowWidth - AXIS_LABEL_HALF_WIDTH)}
+        top={0}
+      />
+    )
   }
 
   return (
@@ -72,7 +82,12 @@ export function WindChart({ hours, selectedTime, onSelect }: WindChartProps): Re
       </View>
       <WindBars hours={hours} selectedTime={selectedTime} width={width} hourWidth={hourWidth} />
       <View style={styles.axis}>
-        <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.15}>
+        <AppText
+          variant="caption"
+          color="textMuted"
+          maxFontSizeMultiplier={1.15}
+          onLayout={event => setNowLabelWidth(event.nativeEvent.layout.width)}
+        >
           {t('time.now')}
         </AppText>
         {hours.map(renderAxisLabel)}
@@ -82,7 +97,7 @@ export function WindChart({ hours, selectedTime, onSelect }: WindChartProps): Re
 }
 
 const styles = StyleSheet.create({
-  axis: { marginHorizontal: -SPACING.lg, overflow: 'hidden', paddingHorizontal: SPACING.lg },
+  axis: { alignItems: 'flex-start', marginHorizontal: -SPACING.lg, overflow: 'hidden', paddingHorizontal: SPACING.lg },
   chart: { gap: SPACING.xs, paddingBottom: 6, paddingHorizontal: SPACING.lg },
   legend: { alignItems: 'center', flexDirection: 'row', gap: 6, maxWidth: '100%' },
   legendText: { flexShrink: 1 },

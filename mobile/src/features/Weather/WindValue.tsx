@@ -1,6 +1,7 @@
 import type { WeatherConditions } from '@chakara/domain/weather/forecast'
 import { AppText } from '@components/Elements/AppText'
 import { FlowArrow } from '@components/Elements/FlowArrow'
+import { joinFacts } from '@features/Advisories/factText'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import type { ReactNode } from 'react'
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native'
@@ -17,7 +18,7 @@ export function WindValue({ conditions: { windSpeedMps, windDirDeg }, hasUnit, s
       {windDirDeg !== null && <FlowArrow directionDeg={windDirDeg} convention="from" size={18} />}
       <AppText variant="heading">{speed.value}</AppText>
       <AppText variant={hasUnit ? 'small' : 'caption'} color="textMuted">
-        {labels.filter(Boolean).join(' ')}
+        {joinFacts(labels)}
       </AppText>
     </View>
   )

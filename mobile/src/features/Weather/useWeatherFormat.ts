@@ -25,9 +25,9 @@ export function useWeatherFormat(): WeatherFormat {
 
   // These two keep the unit after a dash, because no word beside them names the value.
   const formatPressure = (pressureHpa: number | null): string =>
-    `${formatNumber(pressureHpa, 0)} ${t('weather.unit.hectopascals')}`
+    `${formatNumber(pressureHpa, 0)}\u00A0${t('weather.unit.hectopascals')}`
   const formatRain = (precipitationMm: number | null): string =>
-    `${formatPrecipitation(precipitationMm)} ${t('weather.unit.millimetres')}`
+    `${formatPrecipitation(precipitationMm)}\u00A0${t('weather.unit.millimetres')}`
   const formatWaves = (heightM: number | null): string =>
     t('weather.value.waves', { height: formatMetres(heightM, 1).text })
   const formatSymbol = (symbol: WeatherSymbol | null): string =>

@@ -74,8 +74,16 @@ describe('Map advisories', () => {
     const app = await renderApp('/map', { advisories: [zone] })
     await app.restart('/map', { isOnline: false, currentTime: Date.now() + 9 * HOUR_MS })
 
-    expect(screen.getByText('Last updated 9 hours ago')).toBeVisible()
+    expect(screen.getByText('Offline · Last updated 9 hours ago')).toBeVisible()
     expect(listDrawnIds()).toEqual([zone.id])
+  })
+
+  it('shows the age of stored advisories during a slow request', async () => {
+    const app = await renderApp('/map', { advisories: [zone] })
+    app.api.handlers['GET /advisories'] = () => new Promise(() => {})
+    await app.restart('/map', { currentTime: Date.now() + 9 * HOUR_MS })
+
+    expect(screen.getByText('Updating advisories · Last updated 9 hours ago')).toBeVisible()
   })
 
   it('shows the scale in the units of the profile', async () => {

@@ -129,13 +129,13 @@ describe('the 7-day list', () => {
   it("shows a day's worst hour", async () => {
     await renderDays({ '02:30': { windSpeedMps: 12, waveHeightM: 3 } })
 
-    expect(getRow('Sat, 9 Jan')).toHaveTextContent(/43km\/h WStrong windHigh waves/)
+    expect(getRow('Sat, 9 Jan')).toHaveTextContent(/43km\/h · WStrong windHigh waves/)
   })
 
   it('leaves past hours out of today', async () => {
     await renderDays({ '02:30': { windSpeedMps: 12 } })
 
-    expect(getRow('Today, 8 Jan')).toHaveTextContent(/18km\/h WGusts/)
+    expect(getRow('Today, 8 Jan')).toHaveTextContent(/18km\/h · WGusts/)
   })
 
   it('says that a day is incomplete', async () => {
