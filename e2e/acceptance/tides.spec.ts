@@ -14,3 +14,14 @@ test("check 10, location denied: Tides lists the home region's stations and a pr
 
   await expect(phone.page.getByRole('dialog').getByRole('button', { name: 'from Munambam' })).toHaveText([/^Kochi/])
 })
+
+test('the day strip keeps its height on a tall screen', async ({ createPhone, backend }) => {
+  const phone = await createPhone({ viewport: { width: 600, height: 1200 } })
+  await backend.seedSampleData()
+  await phone.signIn()
+
+  await phone.restart('/tides')
+
+  const { height } = await phone.getControl('Wed 7 Oct').boundingBox()
+  expect(height).toBeLessThan(60)
+})

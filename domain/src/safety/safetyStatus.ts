@@ -7,8 +7,6 @@ import type { Forecast } from '../weather/forecast'
 import { listRemainingHours } from '../weather/forecastHours'
 import { findWeatherHazard, LOOKAHEAD_HOUR_COUNT, type WeatherHazard } from './weatherHazards'
 
-export { MAX_SAFETY_DATA_AGE_MS } from '../time/dataAge'
-
 /** `updatedAt` is the time of the older of the forecast and the advisories. */
 export type SafetyStatus =
   | { kind: 'warning' | 'highBloom'; advisory: Advisory }

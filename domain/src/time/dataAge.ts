@@ -3,7 +3,7 @@ import { type Timestamp, toEpochMs } from './ist'
 
 // A phone with a signal refreshes at least hourly, so older data means that refreshes have failed.
 const OLD_DATA_AGE_MS = 2 * HOUR_MS
-export const MAX_SAFETY_DATA_AGE_MS = DAY_MS
+const MAX_SAFETY_DATA_AGE_MS = DAY_MS
 // Forecast rows are one hour apart, so a smaller error selects at worst the adjacent row.
 const MAX_CLOCK_ERROR_MS = HOUR_MS
 

@@ -14,7 +14,12 @@ export function DayStrip({ dates, selectedDate, onSelect }: DayStripProps): Reac
   const { formatWeekday, formatDayAndMonth, formatDate } = useTimeFormat()
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.strip}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      contentContainerStyle={styles.strip}
+      style={styles.scrollView}
+    >
       {dates.map(date => {
         const time = getIstDayStart(date)
         const dayOfMonth = toIstCalendar(time).date()
@@ -43,6 +48,8 @@ export function DayStrip({ dates, selectedDate, onSelect }: DayStripProps): Reac
 
 const useStyles = createStyleHook(colors => ({
   day: { alignItems: 'center', borderRadius: CORNER_RADIUS, paddingHorizontal: 6, paddingVertical: 5 },
+  // By default a scroll view takes the spare height of a tall screen.
+  scrollView: { flexGrow: 0 },
   selectedDay: { backgroundColor: colors.text },
   strip: { paddingHorizontal: SPACING.lg, paddingTop: SPACING.md }
 }))

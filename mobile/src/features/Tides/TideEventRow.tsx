@@ -42,7 +42,7 @@ export function TideEventRow({ event, isPast }: { event: TideEvent; isPast: bool
 }
 
 const useStyles = createStyleHook(colors => ({
-  height: { minWidth: 72 },
+  height: { minWidth: 58 },
   kind: { flexGrow: 1, maxWidth: '85%' },
   row: {
     alignItems: 'center',

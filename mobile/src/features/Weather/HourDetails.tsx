@@ -9,6 +9,7 @@ import type { ReactNode } from 'react'
 import { useTranslation } from 'react-i18next'
 import { View } from 'react-native'
 
+import { useIsTableLayout } from './hourTable'
 import { useWeatherFormat } from './useWeatherFormat'
 
 type Detail = { label: string; text: string; flow?: { directionDeg: number | null; convention: 'from' | 'towards' } }
@@ -18,6 +19,7 @@ export function HourDetails({ hour }: { hour: HourlyForecast }): ReactNode {
   const { t } = useTranslation()
   const { formatSpeed, formatMetres, formatCurrentSpeed } = useMeasurementFormat()
   const { formatSymbol, formatFlow } = useWeatherFormat()
+  const cellStyle = useIsTableLayout() ? styles.thirdWidthCell : styles.halfWidthCell
   const formatTemperature = (temperatureC: number | null, decimalCount: number): string =>
     buildMeasurement(formatNumber(temperatureC, decimalCount), t('weather.unit.celsius')).text
   const wavePeriod = buildMeasurement(formatNumber(hour.wavePeriodS, 0), t('weather.unit.seconds'))
@@ -49,15 +51,19 @@ export function HourDetails({ hour }: { hour: HourlyForecast }): ReactNode {
   return (
     <View style={styles.grid}>
       {details.map(({ label, text, flow }) => (
-        <View key={label} accessible style={styles.cell}>
-          <AppText variant="caption" color="textMuted">
+        <View key={label} accessible style={cellStyle}>
+          <AppText variant="caption" color="textMuted" maxFontSizeMultiplier={1.5}>
             {label}
           </AppText>
-          <AppText isBold>{text}</AppText>
+          <AppText isBold maxFontSizeMultiplier={1.5}>
+            {text}
+          </AppText>
           {flow && flow.directionDeg !== null && (
             <View style={styles.flow}>
               <FlowArrow directionDeg={flow.directionDeg} convention={flow.convention} size={15} />
-              <AppText variant="caption">{formatFlow(flow.directionDeg, flow.convention)}</AppText>
+              <AppText variant="caption" maxFontSizeMultiplier={1.5} style={styles.flowText}>
+                {formatFlow(flow.directionDeg, flow.convention)}
+              </AppText>
             </View>
           )}
         </View>
@@ -67,8 +73,8 @@ export function HourDetails({ hour }: { hour: HourlyForecast }): ReactNode {
 }
 
 const useStyles = createStyleHook(colors => ({
-  cell: { maxWidth: '100%', minWidth: '33.3%', paddingRight: SPACING.xs },
-  flow: { alignItems: 'center', columnGap: 3, flexDirection: 'row', flexWrap: 'wrap' },
+  flow: { alignItems: 'center', columnGap: 3, flexDirection: 'row' },
+  flowText: { flexShrink: 1 },
   grid: {
     backgroundColor: colors.surface,
     borderColor: colors.border,
@@ -81,5 +87,7 @@ const useStyles = createStyleHook(colors => ({
     paddingLeft: SPACING.sm,
     paddingVertical: SPACING.sm,
     rowGap: SPACING.sm
-  }
+  },
+  halfWidthCell: { flexBasis: '45%', flexGrow: 1, paddingRight: SPACING.sm },
+  thirdWidthCell: { minWidth: '33.3%', paddingRight: SPACING.xs }
 }))
