@@ -1,4 +1,5 @@
-const NO_BREAK_SPACE = '\u00A0'
+import { NO_BREAK_SPACE } from '@locales/measurementFormat'
+
 // A longer fact can be wider than the screen at a large font scale.
 const MAX_UNBROKEN_LENGTH = 15
 

@@ -1,7 +1,7 @@
 import type { WeatherConditions, WeatherSymbol } from '@chakara/domain/weather/forecast'
 import { classifyWaves, isStrongWind } from '@chakara/domain/weather/thresholds'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
-import { formatNumber, MISSING_VALUE } from '@locales/measurementFormat'
+import { formatNumber, MISSING_VALUE, NO_BREAK_SPACE } from '@locales/measurementFormat'
 import { useTranslation } from 'react-i18next'
 
 type WeatherFormat = {
@@ -25,9 +25,9 @@ export function useWeatherFormat(): WeatherFormat {
 
   // These two keep the unit after a dash, because no word beside them names the value.
   const formatPressure = (pressureHpa: number | null): string =>
-    `${formatNumber(pressureHpa, 0)}\u00A0${t('weather.unit.hectopascals')}`
+    `${formatNumber(pressureHpa, 0)}${NO_BREAK_SPACE}${t('weather.unit.hectopascals')}`
   const formatRain = (precipitationMm: number | null): string =>
-    `${formatPrecipitation(precipitationMm)}\u00A0${t('weather.unit.millimetres')}`
+    `${formatPrecipitation(precipitationMm)}${NO_BREAK_SPACE}${t('weather.unit.millimetres')}`
   const formatWaves = (heightM: number | null): string =>
     t('weather.value.waves', { height: formatMetres(heightM, 1).text })
   const formatSymbol = (symbol: WeatherSymbol | null): string =>
