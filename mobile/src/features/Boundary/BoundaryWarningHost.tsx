@@ -1,3 +1,4 @@
+import { ModalBannerContext } from '@components/Sheets/ModalBanner'
 import { type ReactNode, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 
@@ -5,21 +6,20 @@ import { BoundaryBanner } from './BoundaryBanner'
 import { useBoundaryWarning } from './useBoundaryWarning'
 import type { ActiveWarning } from './warningText'
 
-/** Holds the state that changes with each reading, so that the host's `children` do not render again. */
-function BoundaryMonitor(): ReactNode {
+/** Shows the boundary warning above `children`, which get the remaining height, and in each native modal. */
+export function BoundaryWarningHost({ children }: { children: ReactNode }): ReactNode {
   const warning = useBoundaryWarning()
   const [hiddenWarning, setHiddenWarning] = useState<ActiveWarning>()
-  if (!warning || warning === hiddenWarning) return null
+  const banner = warning && warning !== hiddenWarning && (
+    <BoundaryBanner warning={warning} onHide={() => setHiddenWarning(warning)} />
+  )
 
-  return <BoundaryBanner warning={warning} onHide={() => setHiddenWarning(warning)} />
-}
-
-/** Shows the boundary warning above `children`, which get the remaining height. */
-export function BoundaryWarningHost({ children }: { children: ReactNode }): ReactNode {
   return (
     <View style={styles.container}>
-      <BoundaryMonitor />
-      <View style={styles.container}>{children}</View>
+      {banner}
+      <View style={styles.container}>
+        <ModalBannerContext value={banner}>{children}</ModalBannerContext>
+      </View>
     </View>
   )
 }

@@ -1,8 +1,10 @@
 import { AppServicesContext } from '@hooks/useAppServices'
 import { SessionContext } from '@hooks/useSession'
-import { render, screen } from '@testing-library/react-native'
+import { render, screen, within } from '@testing-library/react-native'
 import { renderApp } from '@testSupport/renderApp'
+import { pressControl } from '@testSupport/userActions'
 import { I18nextProvider } from 'react-i18next'
+import { Modal } from 'react-native'
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { BoundaryWarningHost } from '../BoundaryWarningHost'
@@ -41,6 +43,15 @@ describe('BoundaryWarningHost', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/^Danger!/)
     expect(Child).toHaveBeenCalledTimes(1)
+  })
+
+  it.each(['Add point', 'Draw on the map'])('repeats the banner in the modal of "%s"', async buttonName => {
+    const app = await renderApp('/trip/new', { isLocationAllowed: true })
+    await pressControl(buttonName)
+
+    await app.location.sendReading({ lat: 9.15, lon: 79.52 })
+
+    expect(within(screen.UNSAFE_getByType(Modal)).getByRole('alert')).toHaveTextContent(/^Danger!/)
   })
 
   it('overlaps the top inset of the screen below the banner', async () => {
