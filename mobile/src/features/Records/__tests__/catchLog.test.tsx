@@ -36,7 +36,7 @@ describe('catch log', () => {
   it('shows the time, count, trip and weight of a catch', async () => {
     await renderApp('/records', { records: RECORDS })
 
-    expect(screen.getByRole('button', { name: /^Seer fish/ })).toHaveTextContent(/04:40 · 3 fish · Off Vypin12\.5 kg/)
+    expect(screen.getByRole('button', { name: /^Seer fish/ })).toHaveTextContent(/12\.5 kg04:40 · 3 fish · Off Vypin/)
   })
 
   it('shows a catch whose trip was deleted', async () => {
