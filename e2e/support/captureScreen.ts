@@ -29,10 +29,9 @@ function isVariantSelected(variant) {
   return process.env.SCREENSHOT_VARIANTS?.split(',').includes(getVariantName(variant)) ?? true
 }
 
-async function applyVariant(page, { theme, language = 'en', viewport }) {
+async function applyVariant(page, { theme = 'day', language = 'en', viewport }) {
   await page.setViewportSize(viewport)
-  await page.emulateMedia({ colorScheme: theme === 'night' ? 'dark' : 'light' })
-  await page.evaluate(code => window.preferencesStore.setState({ language: code }), language)
+  await page.evaluate(preferences => window.preferencesStore.setState(preferences), { theme, language })
   await page.waitForTimeout(ANIMATION_DURATION_MS)
   await page.evaluate(() => document.fonts.ready)
 }
