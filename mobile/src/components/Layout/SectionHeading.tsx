@@ -29,5 +29,5 @@ const useStyles = createStyleHook(colors => ({
     paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.sm
   },
-  title: { flex: 1 }
+  title: { flex: 1, paddingVertical: SPACING.xs }
 }))

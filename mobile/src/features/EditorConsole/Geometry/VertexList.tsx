@@ -19,9 +19,9 @@ export function VertexList({ editing }: { editing: GeometryEditing }): ReactNode
   const { type, vertices } = draft
 
   return (
-    <>
+    <View style={styles.container}>
       <View style={styles.header}>
-        <AppText variant="heading" aria-live="polite" maxFontSizeMultiplier={1.3}>
+        <AppText isBold aria-live="polite" maxFontSizeMultiplier={1.3}>
           {t('editorConsole.geometry.vertexCount', { count: vertices.length })}
         </AppText>
         <Button
@@ -29,6 +29,7 @@ export function VertexList({ editing }: { editing: GeometryEditing }): ReactNode
           icon={Keyboard}
           label={t('editorConsole.geometry.typeVertex')}
           onPress={() => activateVertex(type === 'Point' ? 0 : vertices.length)}
+          style={styles.action}
         />
       </View>
       <FlashList
@@ -48,18 +49,20 @@ export function VertexList({ editing }: { editing: GeometryEditing }): ReactNode
           />
         )}
       />
-    </>
+    </View>
   )
 }
 
 const useStyles = createStyleHook(colors => ({
+  action: { flexShrink: 1 },
+  // A long error below takes its height from the list, and never from the button.
+  container: { flex: 1, overflow: 'hidden' },
   header: {
     alignItems: 'center',
     borderBottomWidth: 1,
     borderColor: colors.border,
     columnGap: SPACING.md,
     flexDirection: 'row',
-    flexWrap: 'wrap',
     justifyContent: 'space-between',
     paddingHorizontal: SPACING.lg
   },
