@@ -96,7 +96,7 @@ describe('the source of the app', () => {
     const matchingFiles = readdirSync(sourceDirectory, { recursive: true })
       .filter(file => /\.tsx?$/.test(file) && !/__tests__|locales/.test(file))
       .filter(file =>
-        /\bShare\.|expo-sharing|[Cc]lipboard|\bselectable\b/.test(
+        /\bShare\.|expo-sharing|\bClipboard\b|[-/]clipboard'|\bselectable\b/.test(
           readFileSync(path.join(sourceDirectory, file), 'utf8')
         )
       )

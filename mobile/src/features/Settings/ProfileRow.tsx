@@ -34,10 +34,10 @@ export function ProfileRow(): ReactNode {
         </View>
       }
     >
-      <AppText isBold maxFontSizeMultiplier={1.5}>
+      <AppText isBold maxFontSizeMultiplier={1.4}>
         {displayName}
       </AppText>
-      <AppText variant="small" color="textMuted" maxFontSizeMultiplier={1.5}>
+      <AppText variant="small" color="textMuted" maxFontSizeMultiplier={1.4}>
         {homeText}
       </AppText>
     </ListRow>

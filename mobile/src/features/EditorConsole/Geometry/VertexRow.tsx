@@ -29,7 +29,7 @@ export function VertexRow({ vertexNumber, position, onPress, onRemove }: VertexR
             {vertexNumber}
           </AppText>
         </View>
-        <AppText maxFontSizeMultiplier={1.4} style={styles.position}>
+        <AppText maxFontSizeMultiplier={1.15} style={styles.position}>
           {positionText}
         </AppText>
       </Touchable>
