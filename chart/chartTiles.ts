@@ -33,9 +33,9 @@ function calculateTileX(lon: number, zoom: number): number {
 }
 
 function calculateTileY(lat: number, zoom: number): number {
-  const mercatorY = Math.asinh(Math.tan((lat * Math.PI) / 180))
+  const projectedLatitude = Math.asinh(Math.tan((lat * Math.PI) / 180))
 
-  return Math.floor(((1 - mercatorY / Math.PI) / 2) * 2 ** zoom)
+  return Math.floor(((1 - projectedLatitude / Math.PI) / 2) * 2 ** zoom)
 }
 
 function calculateTileId({ zoom, x, y }: TileAddress): number {

@@ -7,12 +7,12 @@ import { getDefaultLandingCentre } from '../regions/landingCentres'
 import { regionIdSchema } from '../regions/regions'
 import { createTextSchema, timestampSchema, uuidSchema } from '../validation/primitives'
 
-export const MAX_NAME_LENGTH = 40
+const MAX_NAME_LENGTH = 40
 
 const roleSchema = z.enum(['fisher', 'editor'])
 export type Role = z.infer<typeof roleSchema>
 
-export const landingCentreSchema = positionSchema
+const landingCentreSchema = positionSchema
   .extend({ name: createTextSchema(1, MAX_NAME_LENGTH) })
   .refine(isInsideChartArea, 'lat and lon must be inside the chart area')
 

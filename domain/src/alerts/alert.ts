@@ -3,8 +3,7 @@ import { z } from 'zod'
 import { REGION_IDS, type RegionId, regionIdSchema } from '../regions/regions'
 import { createTextSchema } from '../validation/primitives'
 
-export const ALERT_KINDS = ['pfz', 'high_bloom', 'warning'] as const
-export type AlertKind = (typeof ALERT_KINDS)[number]
+export type AlertKind = 'pfz' | 'high_bloom' | 'warning'
 
 /** The phone builds the notification text in the user's language, and chooses the screen to open, from these values. */
 export type AlertDetails = { kind: AlertKind; advisoryIds: string[] }

@@ -9,16 +9,16 @@ export type SpeciesSearchResult = {
 
 /** Matches the English and the local name of each listed species. */
 export function searchSpecies(query: string, getLocalName: (speciesId: SpeciesId) => string): SpeciesSearchResult {
-  const normalizedQuery = normalizeSpeciesName(query)
+  const searchTerm = normalizeSpeciesName(query)
   const matches = SPECIES_IDS.map(id => ({
     englishName: SPECIES_NAMES[id],
     searchNames: [SPECIES_NAMES[id], getLocalName(id)].map(normalizeSpeciesName)
-  })).filter(({ searchNames }) => searchNames.some(name => name.includes(normalizedQuery)))
-  const prefixMatches = matches.filter(({ searchNames }) => searchNames.some(name => name.startsWith(normalizedQuery)))
-  const hasExactMatch = matches.some(({ searchNames }) => searchNames.includes(normalizedQuery))
+  })).filter(({ searchNames }) => searchNames.some(name => name.includes(searchTerm)))
+  const prefixMatches = matches.filter(({ searchNames }) => searchNames.some(name => name.startsWith(searchTerm)))
+  const hasExactMatch = matches.some(({ searchNames }) => searchNames.includes(searchTerm))
 
   return {
     listedNames: [...new Set([...prefixMatches, ...matches])].map(match => match.englishName),
-    freeText: normalizedQuery === '' || hasExactMatch ? null : query.trim()
+    freeText: searchTerm === '' || hasExactMatch ? null : query.trim()
   }
 }

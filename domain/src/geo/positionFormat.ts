@@ -22,6 +22,7 @@ export function formatLongitude(lon: number): string {
   return formatAngle(lon, 3, 'E', 'W')
 }
 
+/** No-break spaces let the text wrap only between the latitude and the longitude. */
 export function formatPosition({ lat, lon }: Position): string {
-  return `${formatLatitude(lat)}  ${formatLongitude(lon)}`
+  return [formatLatitude(lat), formatLongitude(lon)].map(text => text.replaceAll(' ', '\u00A0')).join('  ')
 }

@@ -1,9 +1,7 @@
-import { sortByDistance, type WithDistance } from '../geo/greatCircle'
 import type { Position } from '../geo/position'
-import { REGION_IDS, type RegionId } from './regions'
+import type { RegionId } from './regions'
 
 export type LandingCentre = Position & { name: string }
-type RegionalLandingCentre = LandingCentre & { region: RegionId }
 
 /** The first entry of a region is its default. Positions are approximate: see docs/data-sources.md. */
 export const LANDING_CENTRES: Record<RegionId, [LandingCentre, ...LandingCentre[]]> = {
@@ -131,12 +129,6 @@ export const LANDING_CENTRES: Record<RegionId, [LandingCentre, ...LandingCentre[
   ]
 }
 
-const ALL_LANDING_CENTRES = REGION_IDS.flatMap(region => LANDING_CENTRES[region].map(centre => ({ ...centre, region })))
-
 export function getDefaultLandingCentre(regionId: RegionId): LandingCentre {
   return LANDING_CENTRES[regionId][0]
-}
-
-export function findNearestLandingCentre(position: Position): WithDistance<RegionalLandingCentre> {
-  return sortByDistance(ALL_LANDING_CENTRES, position)[0]!
 }

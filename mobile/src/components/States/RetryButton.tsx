@@ -8,13 +8,19 @@ export function RetryButton({ onRetry }: { onRetry: () => unknown }): ReactNode 
   const { t } = useTranslation()
   const [isRetrying, startTransition] = useTransition()
 
-  function retry(): void {
+  function startRetry(): void {
     startTransition(async () => {
       await onRetry()
     })
   }
 
   return (
-    <Button variant="secondary" icon={RefreshCw} label={t('common.tryAgain')} isBusy={isRetrying} onPress={retry} />
+    <Button
+      variant="secondary"
+      icon={RefreshCw}
+      label={t('common.tryAgain')}
+      isBusy={isRetrying}
+      onPress={startRetry}
+    />
   )
 }

@@ -47,7 +47,7 @@ const featureSchema = z.object({
 
 const featureCollectionSchema = z.object({ features: z.array(z.unknown()).min(1).max(MAX_ADVISORY_BATCH_SIZE) })
 
-function parseJson(filePath: string, content: Buffer): unknown {
+function parseJsonFile(filePath: string, content: Buffer): unknown {
   try {
     return JSON.parse(new TextDecoder().decode(content))
   } catch (error) {
@@ -69,7 +69,7 @@ function parseFeatureLines(feature: unknown, location: string): Coordinate[][] {
 
 /** Returns one simplified LineString for each part of each feature. */
 export async function readPfzLines(filePath: string): Promise<Geometry[]> {
-  const collection = featureCollectionSchema.safeParse(parseJson(filePath, await readInputFile(filePath))).data
+  const collection = featureCollectionSchema.safeParse(parseJsonFile(filePath, await readInputFile(filePath))).data
   if (!collection) {
     throw new OperatorError(
       `${filePath}: expected a GeoJSON FeatureCollection of 1 to ${MAX_ADVISORY_BATCH_SIZE} features`
