@@ -30,10 +30,7 @@ const ISSUE_TIME_OF_DAY_MS = 16 * HOUR_MS
 type Sample = Partial<AdvisoryInput> & { status?: AdvisoryStatus; firstDay?: number; lastDay?: number }
 
 function buildZone(geometry: Geometry, depthM: number): Sample {
-  const extent = geometry.type === 'LineString' ? 'along this line' : 'here'
-  const body = `Fish are likely to gather ${extent}, where warm and cool water meet.`
-
-  return { ...locateZone(geometry), type: 'pfz', geometry, depthM, body }
+  return { ...locateZone(geometry), type: 'pfz', geometry, depthM, body: '' }
 }
 
 function buildLineZones({ origins: [first, second, third], depthPerKm }: SampleCoast): Sample[] {

@@ -4,6 +4,7 @@ import { listSafetyRegionIds } from '@chakara/domain/safety/safetyRegions'
 import { DisclaimerFooter } from '@components/Layout/DisclaimerFooter'
 import { SPACING } from '@constants/layout'
 import { BoundaryCoverageNotice } from '@features/Boundary/BoundaryCoverageNotice'
+import { ClockNotice } from '@features/Safety/ClockNotice'
 import { SafetyBanner } from '@features/Safety/SafetyBanner'
 import { useLivePosition } from '@hooks/useLivePosition'
 import { useProfile } from '@hooks/useProfile'
@@ -46,6 +47,7 @@ export function TripNavigation({ trip }: { trip: Trip }): ReactNode {
           )}
         </View>
         {liveReading && <WeakSignalNotice accuracyM={liveReading.accuracyM} />}
+        <ClockNotice />
         <SafetyBanner
           position={forecastPosition}
           regionIds={listSafetyRegionIds(homeRegion, forecastPosition)}
