@@ -41,11 +41,8 @@ export function BloomCard({ result, currentTime }: { result: AdvisoriesResult; c
       icon={ADVISORY_ICONS.bloom}
       tone="bloom"
       title={t('home.blooms.count', { count: blooms.length })}
-      details={[
-        maxSeverity && t(`common.bloomSeverity.${maxSeverity}`),
-        formatValidity(t, worstBloom, currentTime),
-        worstBloom.sourceAgency
-      ]}
+      details={[maxSeverity && t(`common.bloomSeverity.${maxSeverity}`), formatValidity(t, worstBloom, currentTime)]}
+      caption={worstBloom.sourceAgency}
     />
   )
 }

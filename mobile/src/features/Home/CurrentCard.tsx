@@ -3,6 +3,7 @@ import { isAdvisoryActive } from '@chakara/domain/advisories/validity'
 import type { HourlyForecast } from '@chakara/domain/weather/forecast'
 import { ADVISORY_ICONS } from '@features/Advisories/advisoryIcons'
 import { buildAdvisoryHref } from '@features/Advisories/advisoryRoutes'
+import { joinFacts } from '@features/Advisories/factText'
 import type { AdvisoriesResult } from '@hooks/useAdvisories'
 import { useMeasurementFormat } from '@hooks/useMeasurementFormat'
 import { useViewedRegion } from '@hooks/useViewedRegion'
@@ -45,7 +46,8 @@ export function CurrentCard({ result, currentHour, currentTime }: CurrentCardPro
       rotationDeg={currentDirDeg ?? 0}
       tone="current"
       title={t('home.currents.title', { speed: formatCurrentSpeed(currentSpeedKn).text })}
-      details={[direction, origin, nearest?.advisory.sourceAgency]}
+      details={[direction]}
+      caption={joinFacts([origin, nearest?.advisory.sourceAgency])}
     />
   )
 }

@@ -9,9 +9,10 @@ type SummaryCardProps = ComponentProps<typeof IconTile> & {
   href: Href
   title: string
   details: (string | null | undefined)[]
+  caption?: string
 }
 
-export function SummaryCard({ href, title, details, ...tileProps }: SummaryCardProps): ReactNode {
+export function SummaryCard({ href, title, details, caption, ...tileProps }: SummaryCardProps): ReactNode {
   const router = useRouter()
 
   return (
@@ -20,6 +21,11 @@ export function SummaryCard({ href, title, details, ...tileProps }: SummaryCardP
       <AppText variant="small" color="textMuted">
         {joinFacts(details)}
       </AppText>
+      {caption !== undefined && (
+        <AppText variant="caption" color="textMuted">
+          {caption}
+        </AppText>
+      )}
     </ListRow>
   )
 }
