@@ -8,6 +8,7 @@ import { registerRootComponent } from 'expo'
 import { BrowserChartRenderer } from './BrowserChartRenderer'
 import { requestBrowserConfirmation } from './browserConfirmation'
 import { BrowserDateTimePicker } from './BrowserDateTimePicker'
+import { setFontScale } from './browserFontScale'
 import { browserLocationService } from './browserLocationService'
 import { browserNotificationService } from './browserNotificationService'
 import { BrowserRefreshControl } from './BrowserRefreshControl'
@@ -34,7 +35,7 @@ const services = createAppServices({
   RefreshControl: BrowserRefreshControl
 })
 
-// The screenshot run switches the language without leaving the current screen.
-Object.assign(window, { preferencesStore: services.preferencesStore })
+// The screenshot run changes these settings without leaving the current screen.
+Object.assign(window, { preferencesStore: services.preferencesStore, setFontScale })
 
 registerRootComponent(() => <App services={services} />)

@@ -13,7 +13,6 @@ async function openWeather(phone, url = '/weather') {
 
 // A change of viewport resets the scroll position, so each size has its own test.
 for (const viewport of [DEFAULT_VIEWPORT, { width: 360, height: 640 }, { width: 320, height: 640 }]) {
-  // At 320 dp the rows have the layout that a phone selects for a large font scale.
   const longTextVariants = viewport.width === 320 ? [{ language: 'ta' }, { fontScale: 2 }] : []
   const variants = [{ theme: 'night' }, { theme: 'day' }, ...longTextVariants].map(variant => ({
     ...variant,

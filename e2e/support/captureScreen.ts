@@ -29,9 +29,10 @@ function isVariantSelected(variant) {
   return process.env.SCREENSHOT_VARIANTS?.split(',').includes(getVariantName(variant)) ?? true
 }
 
-async function applyVariant(page, { theme = 'day', language = 'en', viewport }) {
+async function applyVariant(page, { theme = 'day', language = 'en', fontScale = 1, viewport }) {
   await page.setViewportSize(viewport)
   await page.evaluate(preferences => window.preferencesStore.setState(preferences), { theme, language })
+  await page.evaluate(scale => window.setFontScale(scale), fontScale)
   await page.waitForTimeout(ANIMATION_DURATION_MS)
   await page.evaluate(() => document.fonts.ready)
 }
@@ -43,7 +44,7 @@ export async function captureScreen(phone, name, variants = ALL_VARIANTS) {
     const fileUrl = new URL(`../../screenshots/${name}.${getVariantName(variant)}.png`, import.meta.url)
     await applyVariant(page, variant)
     await runWithFontScale(page, variant.fontScale ?? 1, async () => {
-      await page.waitForTimeout(LAYOUT_DURATION_MS)
+      await page.waitForTimeout(variant.fontScale ? 2 * ANIMATION_DURATION_MS : LAYOUT_DURATION_MS)
       await waitForCharts(phone)
       await page.screenshot({ path: fileURLToPath(fileUrl) })
     })

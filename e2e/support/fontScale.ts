@@ -27,7 +27,7 @@ function scaleFonts(fontScale) {
   return () => originals.forEach(({ element, ...sizes }) => Object.assign(element.style, sizes))
 }
 
-/** Simulates the phone's font scale on the current screen while `action` runs. Code that reads `fontScale` sees 1. */
+/** Enlarges the text of the current screen, as a phone's font scale does, while `action` runs. */
 export async function runWithFontScale(page, fontScale, action) {
   const restoreHandle = await page.evaluateHandle(scaleFonts, fontScale)
   await action()
