@@ -63,7 +63,6 @@ export function SheetSelect<Value extends string>(props: SelectProps<Value> & Tr
 
   return (
     <>
-      {' '}
       <Touchable aria-label={label} aria-valuetext={findOptionLabel(options, value)} onPress={openSheet} style={style}>
         {children}
       </Touchable>

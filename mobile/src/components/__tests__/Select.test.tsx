@@ -32,6 +32,14 @@ function calculateOpacity(element) {
 }
 
 describe('Select', () => {
+  it('renders no string outside Text, which is an error on a phone', () => {
+    renderSelect()
+
+    const parents = screen.UNSAFE_root.findAll(({ children }) => children.some(child => typeof child === 'string'))
+
+    expect(parents.map(parent => parent.type)).toEqual(['Text'])
+  })
+
   it('reports the chosen value once', async () => {
     const onChange = renderSelect()
     await selectOption('Gear', 'Trawl')
